@@ -1,0 +1,22 @@
+// These packages are published as ES modules, Flow or TypeScript, so Babel must transform them.
+const untranspiledPackagePrefixes = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/test/app/**/*.test.tsx'],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${untranspiledPackagePrefixes.join('|')})`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
