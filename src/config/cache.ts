@@ -1,0 +1,8 @@
+/** A query younger than this is not refetched on mount or when the app returns to the foreground. */
+export const QUERY_STALE_TIME_MS = 15_000;
+
+/** Android cannot read a stored value of more than about 2 MB. */
+export const OFFLINE_CACHE_MAX_BYTES = 1_000_000;
+
+/** Increment it when the shape of a persisted response changes: older caches are then discarded. */
+export const OFFLINE_CACHE_VERSION = '1';

@@ -1,0 +1,6 @@
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const UPLOAD_TIMEOUT_MS = 120_000;
+
+export const HEALTH_PROBE_TIMEOUT_MS = 5_000;
+export const HEALTH_PROBE_MIN_DELAY_MS = 1_000;
+export const HEALTH_PROBE_MAX_DELAY_MS = 8_000;

@@ -1,0 +1,94 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Message, Teacher, YogaEvent } from '@unfurl/contract';
+
+interface Entities {
+  event: YogaEvent;
+  teacher: Teacher;
+  message: Message;
+}
+
+export type EntityKind = keyof Entities;
+export type Entity<Kind extends EntityKind> = Entities[Kind];
+
+/** A property that distinguishes the full entity from a summary with the same id. */
+const DISCRIMINATORS: { [Kind in EntityKind]: keyof Entity<Kind> } = {
+  event: 'myBooking',
+  teacher: 'following',
+  message: 'audience',
+};
+
+type Predicate<Match> = (node: object) => node is Match & object;
+
+function createPredicate<Kind extends EntityKind>(kind: Kind, id: string): Predicate<Entity<Kind>> {
+  return (node): node is Entity<Kind> =>
+    'id' in node && node.id === id && DISCRIMINATORS[kind] in node;
+}
+
+function findNode<Match>(node: unknown, isMatch: Predicate<Match>): Match | undefined {
+  if (typeof node !== 'object' || node === null) return undefined;
+  if (isMatch(node)) return node;
+  for (const child of Object.values(node)) {
+    const match = findNode(child, isMatch);
+    if (match) return match;
+  }
+  return undefined;
+}
+
+/** Subtrees without a match keep their identity, so their rows do not render again. */
+function updateNodes<Match>(
+  node: unknown,
+  isMatch: Predicate<Match>,
+  update: (match: Match) => Match,
+): unknown {
+  if (typeof node !== 'object' || node === null) return node;
+  if (isMatch(node)) return update(node);
+  const children: unknown[] = Object.values(node);
+  const updatedChildren = children.map(child => updateNodes(child, isMatch, update));
+  if (updatedChildren.every((child, index) => child === children[index])) return node;
+  if (Array.isArray(node)) return updatedChildren;
+  return Object.fromEntries(Object.keys(node).map((key, index) => [key, updatedChildren[index]]));
+}
+
+/** Returns the most recently fetched copy of an entity, at any depth of any cached query. */
+export function findCachedEntity<Kind extends EntityKind>(
+  queryClient: QueryClient,
+  kind: Kind,
+  id: string,
+): { entity: Entity<Kind>; updatedAt: number } | undefined {
+  const isMatch = createPredicate(kind, id);
+  const statesByRecency = queryClient
+    .getQueryCache()
+    .getAll()
+    .map(query => query.state)
+    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt);
+
+  for (const { data, dataUpdatedAt } of statesByRecency) {
+    const entity = findNode(data, isMatch);
+    if (entity) return { entity, updatedAt: dataUpdatedAt };
+  }
+  return undefined;
+}
+
+/** Applies `update` to every cached copy of an entity, in lists and in detail queries. */
+export function updateCachedEntity<Kind extends EntityKind>(
+  queryClient: QueryClient,
+  kind: Kind,
+  id: string,
+  update: (entity: Entity<Kind>) => Entity<Kind>,
+): void {
+  const isMatch = createPredicate(kind, id);
+  for (const query of queryClient.getQueryCache().getAll()) {
+    const data = updateNodes(query.state.data, isMatch, update);
+    // `setQueryData` would mark the whole list as fresh and undo a pending invalidation.
+    if (data !== query.state.data) query.setState({ data });
+  }
+}
+
+/** Merges `entity` into every cached copy. A list's own fields, such as `distanceKm`, are kept. */
+export function replaceCachedEntity<Kind extends EntityKind>(
+  queryClient: QueryClient,
+  kind: Kind,
+  entity: Entity<Kind>,
+): void {
+  updateCachedEntity(queryClient, kind, entity.id, cached => ({ ...cached, ...entity }));
+}

@@ -1,0 +1,34 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useApi } from '../useApi';
+import { findCachedEntity, replaceCachedEntity, type Entity, type EntityKind } from './entityCache';
+import { queryKeys } from './queryKeys';
+
+const COLLECTION_PATHS: Record<EntityKind, string> = {
+  event: '/events',
+  teacher: '/teachers',
+  message: '/messages',
+};
+
+/**
+ * Fetches one entity under the key `[kind, id]`. A copy from any cached list is returned at once,
+ * also offline, and the fetched version is written back to those lists.
+ */
+export function useEntity<Kind extends EntityKind>(
+  kind: Kind,
+  id: string,
+): UseQueryResult<Entity<Kind>> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return useQuery<Entity<Kind>>({
+    queryKey: [...queryKeys[kind], id],
+    async queryFn({ signal }) {
+      const entity = await api.get<Entity<Kind>>(`${COLLECTION_PATHS[kind]}/${id}`, { signal });
+      replaceCachedEntity(queryClient, kind, entity);
+      return entity;
+    },
+    initialData: () => findCachedEntity(queryClient, kind, id)?.entity,
+    initialDataUpdatedAt: () => findCachedEntity(queryClient, kind, id)?.updatedAt,
+    staleTime: 0,
+  });
+}
