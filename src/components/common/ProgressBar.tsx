@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, useTheme, type Tone } from '../../theme';
+
+interface ProgressBarProps {
+  /** The accessible name. */
+  label: string;
+  value: number;
+  max?: number;
+  tone?: Tone;
+}
+
+export function ProgressBar({
+  label,
+  value,
+  max = 1,
+  tone = 'brand',
+}: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  // Native accessibility values must be integers.
+  const percent = Math.round(Math.min(value / max, 1) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: tones[tone].solid }]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ palette, radii, spacing }) => ({
+  track: { alignSelf: 'stretch', borderRadius: radii.pill, backgroundColor: palette.hairline },
+  bar: { height: spacing.sm, borderRadius: radii.pill },
+}));

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { createThemedStyles, type IconName } from '../../theme';
+import { Icon } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RadioCardProps {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  selected: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export function RadioCard({
+  label,
+  description,
+  icon,
+  selected,
+  disabled,
+  onPress,
+}: RadioCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      feedback="card"
+      role="radio"
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.card, disabled && styles.disabled, selected && styles.selected]}
+    >
+      {icon && (
+        <IconDisc icon={icon} size={40} tone={disabled ? 'neutral' : 'brand'} solid={selected} />
+      )}
+      <Stack fill gap="xxs">
+        <Text variant="bodyStrong" color={disabled ? 'inkMuted' : 'ink'}>
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="detail" color="inkMuted">
+            {description}
+          </Text>
+        ) : null}
+      </Stack>
+      <Icon
+        name={selected ? 'radiobox-marked' : 'radiobox-blank'}
+        size="bar"
+        color={selected ? 'brand' : 'outline'}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ palette, radii, spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    borderRadius: radii.card,
+    backgroundColor: palette.surface,
+  },
+  disabled: { backgroundColor: palette.surfaceAlt },
+  selected: { borderColor: palette.brand, backgroundColor: palette.brandWash },
+}));

@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import { Fragment, useState, type ReactElement } from 'react';
+import { Stack } from './Layout';
+import { OptionRow } from './OptionRow';
+import type { Option, OptionValue } from './options';
+import { PickerField, type PickerFieldProps } from './PickerField';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+import { EmptyView } from './StatusView';
+
+interface SelectOption<Value extends OptionValue> extends Option<Value> {
+  description?: string;
+}
+
+interface SelectFieldProps<Value extends OptionValue> extends Omit<
+  PickerFieldProps,
+  'value' | 'onPress'
+> {
+  options: readonly SelectOption<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /** Opens a full-height, virtualised list with a search field. */
+  searchable?: boolean;
+}
+
+function matchesQuery(
+  { label, description = '' }: SelectOption<OptionValue>,
+  query: string,
+): boolean {
+  const text = `${label} ${description}`.toLowerCase();
+  return query
+    .toLowerCase()
+    .split(' ')
+    .every(word => text.includes(word));
+}
+
+export function SelectField<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+  searchable = false,
+  ...pickerProps
+}: SelectFieldProps<Value>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const [query, setQuery] = useState('');
+  const selectedOption = options.find(option => option.value === value);
+
+  function findMatches(): SelectOption<Value>[] {
+    const otherOptions = options.filter(option => option !== selectedOption);
+    const selectedFirst = selectedOption ? [selectedOption, ...otherOptions] : otherOptions;
+    return query ? selectedFirst.filter(option => matchesQuery(option, query)) : selectedFirst;
+  }
+
+  function renderOption(option: SelectOption<Value>): ReactElement {
+    return (
+      <OptionRow
+        {...option}
+        selected={option === selectedOption}
+        onPress={() => {
+          setIsOpen(false);
+          onChange(option.value);
+        }}
+      />
+    );
+  }
+
+  return (
+    <Stack gap="none">
+      <PickerField {...pickerProps} value={selectedOption?.label} onPress={() => setIsOpen(true)} />
+      <Sheet
+        visible={isOpen}
+        title={pickerProps.label}
+        fullHeight={searchable}
+        scroll={!searchable}
+        onClose={() => setIsOpen(false)}
+        onClosed={() => setQuery('')}
+      >
+        {searchable ? (
+          <Stack fill gutter>
+            <SearchField label="Search" value={query} onChangeText={setQuery} />
+            <FlashList
+              // A new query starts at the top of its matches.
+              key={query}
+              data={findMatches()}
+              keyExtractor={option => String(option.value)}
+              renderItem={({ item }) => renderOption(item)}
+              keyboardShouldPersistTaps="handled"
+              ListEmptyComponent={
+                <EmptyView
+                  icon="magnify"
+                  title="Nothing matches"
+                  message="Check the spelling, or try a shorter word."
+                />
+              }
+            />
+          </Stack>
+        ) : (
+          <Stack gap="none" role="radiogroup">
+            {options.map(option => (
+              <Fragment key={String(option.value)}>{renderOption(option)}</Fragment>
+            ))}
+          </Stack>
+        )}
+      </Sheet>
+    </Stack>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+interface TabHeaderProps {
+  title: string;
+  /** A string becomes the muted line. An element, such as a button, is rendered as it is. */
+  subtitle?: ReactNode;
+  actions?: ReactNode;
+  /** Controls below the title, such as a search field or segments. */
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, subtitle, actions, children }: TabHeaderProps): ReactElement {
+  return (
+    <Stack gutter style={styles.header}>
+      <Row>
+        <Stack fill gap="none">
+          <Text role="heading" variant="headline" numberOfLines={1}>
+            {title}
+          </Text>
+          {typeof subtitle === 'string' ? (
+            <Text color="inkMuted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </Stack>
+        {actions}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});
