@@ -4,6 +4,7 @@ const untranspiledPackagePrefixes = [
   '@react-native',
   'expo',
   '@expo',
+  '@notifee',
   '@react-navigation',
   '@shopify/flash-list',
   'standard-navigation',
@@ -12,6 +13,7 @@ const untranspiledPackagePrefixes = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
+  clearMocks: true,
   testMatch: ['<rootDir>/test/app/**/*.test.tsx'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [
