@@ -7,6 +7,7 @@ export * from './eventInput.ts';
 export * from './events.ts';
 export * from './fields.ts';
 export * from './geo.ts';
+export * from './logo.ts';
 export * from './messages.ts';
 export * from './notifications.ts';
 export * from './paging.ts';

@@ -1,0 +1,41 @@
+import { MAX_EVENT_DAYS, type EventInput, type EventTimes } from '@unfurl/contract';
+import { millisecondsInDay } from 'date-fns/constants';
+import { createFieldError } from '../../http/httpError.ts';
+import {
+  formatWallTime,
+  formatZoneLabel,
+  parseTimeZone,
+  parseWallTime,
+} from '../../utils/timeZones.ts';
+
+const OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
+
+function parseDateTime(text: string, zone: string, field: string): Date {
+  const instant = OFFSET_PATTERN.test(text) ? new Date(text) : parseWallTime(text, zone);
+  if (instant) return instant;
+  throw createFieldError(field, 'The clocks go forward then, so this time does not exist');
+}
+
+/** Converts the input's times to instants and wall times, and checks the event's length. */
+export function resolveEventTimes(
+  input: Pick<EventInput, 'startAt' | 'endAt' | 'timezone'>,
+): EventTimes {
+  const timezone = parseTimeZone(input.timezone, 'timezone');
+  const start = parseDateTime(input.startAt, timezone, 'startAt');
+  const end = parseDateTime(input.endAt, timezone, 'endAt');
+
+  const durationMs = end.getTime() - start.getTime();
+  if (durationMs <= 0) throw createFieldError('endAt', 'The end must be after the start');
+  if (durationMs > MAX_EVENT_DAYS * millisecondsInDay) {
+    throw createFieldError('endAt', `An event lasts at most ${MAX_EVENT_DAYS} days`);
+  }
+
+  return {
+    startAt: start.toISOString(),
+    endAt: end.toISOString(),
+    timezone,
+    startLocal: formatWallTime(start, timezone),
+    endLocal: formatWallTime(end, timezone),
+    zoneLabel: formatZoneLabel(timezone),
+  };
+}

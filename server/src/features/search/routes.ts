@@ -1,0 +1,6 @@
+import type { ServerContext } from '../../context.ts';
+import type { Feature } from '../../feature.ts';
+
+export function createSearchFeature(_context: ServerContext): Feature {
+  return { routes: [] };
+}

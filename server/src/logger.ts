@@ -1,0 +1,16 @@
+import { pino, type Logger } from 'pino';
+
+const EMAIL_PATTERN = /[\w.+'-]+@[\w-]+(\.[\w-]+)+/g;
+
+// Library errors carry query parameters, recipients and request bodies in their other properties.
+function serializeError(error: Error & { code?: unknown }): object {
+  return {
+    type: error.name,
+    code: error.code,
+    stack: (error.stack ?? String(error)).replace(EMAIL_PATTERN, '[address]'),
+  };
+}
+
+export function createLogger(level: string): Logger {
+  return pino({ level, serializers: { err: serializeError } }, pino.destination({ sync: false }));
+}

@@ -1,0 +1,4 @@
+/** The only source of the current time. SQL receives it as a parameter and never calls now(). */
+export interface Clock {
+  now(): Date;
+}

@@ -1,0 +1,3 @@
+import type { SignInProvider } from '@unfurl/contract';
+
+export type IdentityProvider = SignInProvider;

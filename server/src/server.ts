@@ -1,0 +1,61 @@
+import type { RequestHandler } from 'express';
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { mountApplication } from './application.ts';
+import { closeInfrastructure, type ServerContext } from './context.ts';
+import { migrateDatabase } from './db/migrate.ts';
+import { startGazetteerLoad } from './features/places/gazetteer.ts';
+import { startJobRunner } from './jobs/jobRunner.ts';
+import { StartupError, type ServerSettings } from './settings.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const LISTEN_BACKLOG = 4096;
+
+// Longer than the 60 s for which common proxies reuse a connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+async function openPort(httpServer: Server, { host, port }: ServerSettings): Promise<void> {
+  httpServer.listen({ host, port, backlog: LISTEN_BACKLOG });
+  await once(httpServer, 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      `Cannot listen on ${host}:${port} (${error.code}). Set PORT to a free port.`,
+    );
+  });
+}
+
+async function drainConnections(httpServer: Server): Promise<void> {
+  const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  // close() ends only the connections that are idle at that moment.
+  const interval = setInterval(() => httpServer.closeIdleConnections(), 100);
+  await once(httpServer.close(), 'close');
+  clearTimeout(timeout);
+  clearInterval(interval);
+}
+
+/** Migrates, serves and runs jobs. The returned function shuts all of it down gracefully. */
+export async function startServer(
+  context: ServerContext,
+  middleware: RequestHandler[] = [],
+): Promise<() => Promise<void>> {
+  const { settings, logger } = context;
+  await migrateDatabase(settings.databaseUrl, logger);
+
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  const application = await mountApplication(context, httpServer, middleware);
+  await openPort(httpServer, settings);
+  const stopJobRunner = await startJobRunner(context, application.jobs);
+  const stopGazetteerLoad = settings.loadGazetteer ? startGazetteerLoad(context) : null;
+  logger.info({ host: settings.host, port: settings.port }, 'server started');
+
+  return async () => {
+    await Promise.all([
+      drainConnections(httpServer),
+      application.closeSockets(),
+      stopJobRunner(),
+      stopGazetteerLoad?.(),
+    ]);
+    context.mailer.close();
+    await closeInfrastructure(context);
+    logger.info('server stopped');
+  };
+}
