@@ -1,0 +1,90 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PagedQueryResult } from '../../hooks/data/usePagedQuery';
+import { spacing } from '../../theme';
+import { Button, CardSeparator, listContentStyle, Spinner, Stack, Text } from '../common';
+import { QueryFallback } from './QueryFallback';
+import { useRefreshControl } from './useRefreshControl';
+
+type ManagedProp = 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached' | 'refreshControl';
+
+interface PagedListViewProps<Row> extends Omit<FlashListProps<Row>, ManagedProp> {
+  query: PagedQueryResult<unknown>;
+  /** `query.data`, or rows derived from it. */
+  data: readonly Row[] | undefined;
+  keyExtractor: (row: Row) => string;
+  skeleton: ReactNode;
+  empty: ReactNode;
+  /** Rendered below the last page. */
+  footer?: ReactNode;
+  /** Called on each refresh, to refetch the screen's other queries. */
+  onRefresh?: () => void;
+  listRef?: RefObject<FlashListRef<Row> | null>;
+}
+
+function NextPageStatus({ query }: { query: PagedQueryResult<unknown> }): ReactElement {
+  if (query.isFetching) return <Spinner />;
+  return (
+    <Stack gap="xs" align="center" style={styles.nextPage}>
+      {query.isFetchNextPageError && (
+        <Text role="alert" variant="detail" color="inkMuted">
+          The rest didn’t load.
+        </Text>
+      )}
+      <Button label="Load more" variant="text" compact onPress={() => void query.fetchNextPage()} />
+    </Stack>
+  );
+}
+
+/** A virtualised list of `query` with paging, refresh, and loading, empty and error states. */
+export function PagedListView<Row>({
+  query,
+  data = [],
+  skeleton,
+  empty,
+  footer,
+  onRefresh,
+  listRef: callerListRef,
+  ...listProps
+}: PagedListViewProps<Row>): ReactElement {
+  const ownListRef = useRef<FlashListRef<Row>>(null);
+  const listRef = callerListRef ?? ownListRef;
+  useScrollToTop(listRef);
+
+  const refreshControl = useRefreshControl(() => {
+    onRefresh?.();
+    return query.refetch();
+  });
+
+  const canFetchNextPage = query.hasNextPage && !query.isFetching;
+  const isLoaded = query.data !== undefined;
+
+  return (
+    <FlashList
+      contentContainerStyle={listContentStyle}
+      ItemSeparatorComponent={CardSeparator}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // By default, rows that are inserted at the top stay hidden above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={1}
+      {...listProps}
+      ref={listRef}
+      data={data}
+      refreshControl={refreshControl}
+      onEndReached={() => {
+        if (canFetchNextPage) void query.fetchNextPage();
+      }}
+      ListEmptyComponent={
+        <View>{isLoaded ? empty : <QueryFallback query={query} skeleton={skeleton} />}</View>
+      }
+      ListFooterComponent={
+        <View>{query.hasNextPage ? <NextPageStatus query={query} /> : isLoaded && footer}</View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ nextPage: { paddingTop: spacing.lg } });

@@ -1,0 +1,5 @@
+export { OfflineBar } from './OfflineBar';
+export { PagedListView } from './PagedListView';
+export { QueryView } from './QueryView';
+export { showErrorToast } from './showErrorToast';
+export { useRefreshControl } from './useRefreshControl';
