@@ -19,6 +19,7 @@ export * from './realtime.ts';
 export * from './safety.ts';
 export * from './schedule.ts';
 export * from './search.ts';
+export * from './sharing.ts';
 export * from './studio.ts';
 export * from './styles.ts';
 export * from './teachers.ts';

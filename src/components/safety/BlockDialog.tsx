@@ -1,0 +1,61 @@
+import type { PersonSummary } from '@unfurl/contract';
+import type { ReactElement } from 'react';
+import { useSetBlocked } from '../../hooks/data/useSafety';
+import { getErrorMessage } from '../../services/requestError';
+import { formatPersonName } from '../../utils/names';
+import { ConfirmDialog, showToast } from '../common';
+
+export type BlockAction = 'block' | 'unblock';
+
+const TEXTS = {
+  block: {
+    verb: 'Block',
+    result: 'blocked',
+    message:
+      'You’ll stop following each other, they won’t appear in your Feed or Discover, and they can’t book any event you teach. Bookings already made stay as they are. We won’t tell them.',
+  },
+  unblock: {
+    verb: 'Unblock',
+    result: 'unblocked',
+    message: 'You’ll be able to find, follow and book with each other again.',
+  },
+};
+
+interface BlockDialogProps {
+  visible: boolean;
+  action: BlockAction;
+  person: PersonSummary;
+  onClose: () => void;
+}
+
+export function BlockDialog({ visible, action, person, onClose }: BlockDialogProps): ReactElement {
+  const setBlocked = useSetBlocked(person.id);
+  const name = formatPersonName(person);
+  const isBlocking = action === 'block';
+  const { verb, result, message } = TEXTS[action];
+
+  function handleSuccess(): void {
+    onClose();
+    showToast(`${name} is ${result}`);
+  }
+
+  function handleCancel(): void {
+    setBlocked.reset();
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      visible={visible}
+      icon={isBlocking ? 'account-cancel-outline' : 'account-check-outline'}
+      title={`${verb} ${name}?`}
+      message={message}
+      confirmLabel={verb}
+      destructive={isBlocking}
+      busy={setBlocked.isPending}
+      error={setBlocked.error && getErrorMessage(setBlocked.error)}
+      onConfirm={() => setBlocked.mutate(isBlocking, { onSuccess: handleSuccess })}
+      onCancel={handleCancel}
+    />
+  );
+}
