@@ -10,6 +10,8 @@ const COALESCING_DELAY_MS = 100;
 export type Change =
   | { type: 'event.updated'; eventId: string }
   | { type: 'message.created'; messageId: string }
+  | { type: 'message.deleted'; messageId: string; authorId: string; eventId: string | null }
+  | { type: 'push.created'; pushId: string }
   /** Some of the user's sessions were revoked. */
   | { type: 'sessions.revoked'; userId: string };
 
