@@ -1,9 +1,18 @@
-import type { GeoPoint } from './geo.ts';
+import * as yup from 'yup';
+import { createBooleanField, createTextField } from './fields.ts';
+import { latitudeField, longitudeField, type GeoPoint } from './geo.ts';
+import { pageQuerySchema } from './paging.ts';
 
+export const MAX_PLACE_QUERY_LENGTH = 300;
+
+/** A neighbourhood has the precision `town`. */
 export type PlacePrecision = 'address' | 'street' | 'postcode' | 'town' | 'region' | 'country';
 
-export interface Place extends GeoPoint {
+export interface NamedPoint extends GeoPoint {
   name: string;
+}
+
+export interface Place extends NamedPoint {
   region: string | null;
   country: string;
   /** ISO 3166-1 alpha-2. */
@@ -11,3 +20,26 @@ export interface Place extends GeoPoint {
   timezone: string;
   precision: PlacePrecision;
 }
+
+/** The query of `GET /places`, which returns one page, best match first. */
+export const placeQuerySchema = pageQuerySchema.pick(['limit']).shape(
+  {
+    q: createTextField({ noun: 'a place', max: MAX_PLACE_QUERY_LENGTH }).required('Enter a place'),
+    lat: latitudeField.when('lng', ([lng], field) =>
+      lng === undefined ? field : field.required('Send lat together with lng'),
+    ),
+    lng: longitudeField.when('lat', ([lat], field) =>
+      lat === undefined ? field : field.required('Send lng together with lat'),
+    ),
+    townsOnly: createBooleanField().default(false),
+  },
+  [['lat', 'lng']],
+);
+
+export type PlaceQuery = yup.InferType<typeof placeQuerySchema>;
+
+/** The query of `GET /places/nearest`, which returns the point's town, or 404 far from any. */
+export const nearestPlaceQuerySchema = yup.object({
+  lat: latitudeField.required('Enter a latitude'),
+  lng: longitudeField.required('Enter a longitude'),
+});
