@@ -56,7 +56,8 @@ export async function startPreviewServer(options: {
 export async function serveProductionBuild(outputDirectory: string): Promise<PreviewServer> {
   const config = mergeConfig(createViteConfig('production'), {
     build: { outDir: outputDirectory, emptyOutDir: true, minify: false },
-    preview: { host: HOST, port: 0 },
+    // Cached files let the app start in airplane mode, as it does on a phone.
+    preview: { host: HOST, port: 0, headers: { 'Cache-Control': 'max-age=3600' } },
   });
   await build(config);
   const server = await preview(config);

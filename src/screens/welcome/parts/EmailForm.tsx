@@ -31,8 +31,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
           Welcome
         </Text>
         <Text variant="detail" color="inkMuted">
-          Sign in or join with your e-mail. We’ll send you a code, so there’s no password to
-          remember.
+          Sign in or join with your e-mail. We’ll send you a code: no password needed.
         </Text>
       </Stack>
       <FormTextField

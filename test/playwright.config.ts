@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import path from 'node:path';
+import { findChromium } from './browser/support/chromium.ts';
+
+export default defineConfig({
+  testDir: '.',
+  testMatch: '{acceptance,browser}/**/*.spec.ts',
+  outputDir: '../build/browser-tests',
+  globalSetup: path.join(import.meta.dirname, 'browser/support/globalSetup.ts'),
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    contextOptions: { reducedMotion: 'reduce' },
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});
