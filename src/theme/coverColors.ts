@@ -5,11 +5,13 @@ import { darkYogaStyleColors, lightYogaStyleColors } from './yogaStyles';
 /** Each time of day has a horizon glow, and a colour for its sun or moon. */
 const LIGHTS = {
   dawn: { isDark: false, glow: '#FFE3DA', orb: '#FFFCF5' },
-  noon: { isDark: false, glow: '#FFFBEF', orb: '#FFD989' },
+  noon: { isDark: false, glow: '#FFFBEF', orb: '#FFCF70' },
   sunset: { isDark: false, glow: '#FFE9C7', orb: '#FFAE85' },
   dusk: { isDark: true, glow: '#F5A57F', orb: '#FFE2B8' },
   night: { isDark: true, glow: '#6F82AD', orb: '#FBF5E4' },
 };
+
+const NIGHT_SKY = '#1D2447';
 
 export type TimeOfDay = keyof typeof LIGHTS;
 
@@ -44,11 +46,11 @@ export function createCoverColors(style: YogaStyle, timeOfDay: TimeOfDay): Cover
   const { solid: pale, wash: deep } = darkYogaStyleColors[style];
 
   if (isDark) {
-    const skyBottom = mixColors(mixColors(pale, strong, 0.3), glow, 0.55);
+    const skyBottom = mixColors(mixColors(pale, strong, 0.3), glow, 0.68);
     const near = mixColors(deep, strong, 0.22);
     const middle = mixColors(mixColors(deep, strong, 0.42), skyBottom, 0.16);
     return {
-      skyTop: mixColors(deep, strong, 0.1),
+      skyTop: mixColors(mixColors(deep, strong, 0.15), NIGHT_SKY, 0.5),
       skyBottom,
       orb,
       highlight: palest,

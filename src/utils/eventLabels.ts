@@ -8,7 +8,7 @@ export function formatEventLocation(
   event: Pick<YogaEvent, 'mode' | 'venueName' | 'locality'>,
 ): string {
   if (event.mode === 'online') return 'Online';
-  return joinParts([event.venueName, event.locality], ', ') || 'Venue to be confirmed';
+  return joinParts([event.venueName, event.locality], ', ') || 'In person';
 }
 
 export function getEventLocationIcon(event: Pick<YogaEvent, 'mode'>): IconName {

@@ -1,5 +1,6 @@
 // A wall time is a `YYYY-MM-DDTHH:mm` string: what a clock shows, with no time zone.
-import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatISO } from 'date-fns/formatISO';
 import { countDaysBetween, formatDate, formatDayLabel, toCalendarDate } from './calendarDates';
 import { formatCount } from './numbers';
@@ -45,24 +46,26 @@ export function formatDeadline(deadline: Date | string, now: Date): string {
   return `${formatClockTime(wallTime)} ${isRelativeDay ? dayLabel.toLowerCase() : `on ${dayLabel}`}`;
 }
 
+function formatHoursAndMinutes(minuteCount: number): string {
+  const hourCount = Math.floor(minuteCount / minutesInHour);
+  const remainder = minuteCount % minutesInHour;
+  return joinParts([hourCount > 0 && `${hourCount} h`, remainder > 0 && `${remainder} min`], ' ');
+}
+
 /** "90 min" below two hours, and "2 h" or "2 h 30 min" from there. */
 export function formatMinutes(minuteCount: number): string {
-  if (minuteCount < 2 * minutesInHour) return `${minuteCount} min`;
-  const remainder = minuteCount % minutesInHour;
-  return joinParts(
-    [`${Math.floor(minuteCount / minutesInHour)} h`, remainder > 0 && `${remainder} min`],
-    ' ',
-  );
+  return minuteCount < 2 * minutesInHour
+    ? `${minuteCount} min`
+    : formatHoursAndMinutes(minuteCount);
 }
 
 function countLocalDays(earlier: Date, later: Date): number {
   return countDaysBetween(toCalendarDate(earlier), toCalendarDate(later));
 }
 
-/** Returns the interval in its largest unit, or null when it is under a minute or negative. */
-function formatInterval(earlier: Date, later: Date): string | null {
-  const minuteCount = Math.floor((later.getTime() - earlier.getTime()) / millisecondsInMinute);
-  if (minuteCount < 1) return null;
+/** Returns the interval in its largest unit. */
+function formatInterval(earlier: Date, later: Date): string {
+  const minuteCount = differenceInMinutes(later, earlier);
   if (minuteCount < minutesInHour) return `${minuteCount} min`;
   if (minuteCount < minutesInDay) return `${Math.floor(minuteCount / minutesInHour)} h`;
   return formatCount(Math.max(countLocalDays(earlier, later), 1), 'day');
@@ -73,14 +76,15 @@ export function formatTimeAgo(instant: Date | string, now: Date): string {
   const past = new Date(instant);
   if (countLocalDays(past, now) > MAX_RELATIVE_PAST_DAYS)
     return formatDate(toCalendarDate(past), now);
-  const interval = formatInterval(past, now);
-  return interval ? `${interval} ago` : 'Just now';
+  return differenceInMinutes(now, past) < 1 ? 'Just now' : `${formatInterval(past, now)} ago`;
 }
 
-/** "now", "in 25 min", "in 2 h" or "in 3 days". */
+/** "now", "in 25 min", "in 1 h 55 min", "in 6 h" or "in 3 days". */
 export function formatTimeUntil(instant: Date | string, now: Date): string {
-  const interval = formatInterval(now, new Date(instant));
-  return interval ? `in ${interval}` : 'now';
+  const minuteCount = differenceInMinutes(instant, now);
+  if (minuteCount < 1) return 'now';
+  const isSoon = minuteCount < 3 * minutesInHour;
+  return `in ${isSoon ? formatHoursAndMinutes(minuteCount) : formatInterval(now, new Date(instant))}`;
 }
 
 /** The minutes and seconds until `deadline`, such as "14:05". It stops at "0:00". */

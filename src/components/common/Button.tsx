@@ -92,8 +92,8 @@ const useStyles = createThemedStyles(({ palette, radii, sizes, spacing }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
-  compact: { gap: spacing.xs, minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
-  fill: { flex: 1 },
+  compact: { gap: spacing.xs, minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  fill: { flex: 1, paddingHorizontal: spacing.sm },
   outline: { borderWidth: 1, borderColor: palette.outline },
   transparent: { paddingHorizontal: spacing.sm },
 }));

@@ -47,18 +47,20 @@ function RowContent({
     <Row gap="md" style={styles.row}>
       {icon && <IconDisc icon={icon} size={36} tone={disabled ? 'neutral' : iconTone} />}
       <Stack fill gap="none">
-        <Text color={disabled ? 'inkMuted' : labelColor}>{label}</Text>
+        <View style={styles.labelAndValue}>
+          <Text color={disabled ? 'inkMuted' : labelColor}>{label}</Text>
+          {value ? (
+            <Text variant="detail" color="inkMuted" numberOfLines={2}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {description ? (
           <Text variant="detail" color="inkMuted">
             {description}
           </Text>
         ) : null}
       </Stack>
-      {value ? (
-        <Text variant="detail" color="inkMuted" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
     </Row>
   );
@@ -109,6 +111,13 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.listRow, paddingVertical: spacing.md },
-  value: { maxWidth: '36%' },
+  // A value that does not fit beside the label wraps below it.
+  labelAndValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   groupItem: { paddingHorizontal: spacing.lg },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
@@ -58,6 +58,13 @@ export function Overlay({
   const isAnimated = !useReducedMotion();
   const isPresented = useModalPresence(visible, isAnimated ? EXIT_DURATION_MS : 0, onClosed);
   const [nestedQueue] = useState(() => new ModalQueue());
+
+  // Callers often clear their data on close, so the exit animation shows the last visible content.
+  const lastVisibleChildren = useRef(children);
+  useEffect(() => {
+    if (visible) lastVisibleChildren.current = children;
+  });
+
   if (!isPresented) return null;
 
   return (
@@ -92,7 +99,9 @@ export function Overlay({
               onPress={onClose}
               style={StyleSheet.absoluteFill}
             />
-            <ModalQueueContext value={nestedQueue}>{children}</ModalQueueContext>
+            <ModalQueueContext value={nestedQueue}>
+              {visible ? children : lastVisibleChildren.current}
+            </ModalQueueContext>
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

@@ -112,7 +112,7 @@ const useStyles = createThemedStyles(({ palette, radii, shadows, spacing }) => (
     backgroundColor: palette.surface,
   },
   fill: { flex: 1 },
-  header: { gap: spacing.xs, padding: spacing.sm, paddingLeft: spacing.gutter },
+  header: { gap: spacing.sm, padding: spacing.sm, paddingLeft: spacing.gutter },
   handle: {
     alignSelf: 'center',
     width: 36,

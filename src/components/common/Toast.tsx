@@ -25,14 +25,14 @@ function ToastCard({ isVisible, props }: ToastConfigParams<ToastContent>): React
   const { message, title, tone = 'brand', icon = TONE_ICONS[tone], onPress } = props;
   const content = (
     <View role="status" style={styles.card}>
-      <IconDisc icon={icon} size={36} tone={tone} />
+      <IconDisc icon={icon} size={32} tone={tone} />
       <Stack fill gap="none">
         {title ? (
-          <Text variant="detailStrong" numberOfLines={1}>
+          <Text variant="detailStrong" color="canvas" numberOfLines={1}>
             {title}
           </Text>
         ) : null}
-        <Text variant={title ? 'detail' : 'detailMedium'} numberOfLines={4}>
+        <Text variant={title ? 'detail' : 'detailMedium'} color="canvas" numberOfLines={4}>
           {message}
         </Text>
       </Stack>
@@ -76,6 +76,6 @@ const useStyles = createThemedStyles(({ palette, radii, shadows }) => ({
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.card,
-    backgroundColor: palette.surface,
+    backgroundColor: palette.ink,
   },
 }));

@@ -8,6 +8,7 @@ interface PersonRowProps {
   /** From `formatPersonName` or `formatTeacherName`. */
   name: string;
   photoUrl?: string | null;
+  avatarSize?: number;
   /** A string becomes the muted line. An element, such as a pill, is rendered as it is. */
   subtitle?: ReactNode;
   onPress?: () => void;
@@ -19,13 +20,14 @@ interface PersonRowProps {
 export function PersonRow({
   name,
   photoUrl,
+  avatarSize = AVATAR_SIZE,
   subtitle,
   onPress,
   trailing,
 }: PersonRowProps): ReactElement {
   const identity = (
     <Row gap="md">
-      <Avatar name={name} photoUrl={photoUrl} size={AVATAR_SIZE} />
+      <Avatar name={name} photoUrl={photoUrl} size={avatarSize} />
       <Stack fill gap="none">
         <Text variant="bodyStrong" numberOfLines={2}>
           {name}

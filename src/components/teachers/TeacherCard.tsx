@@ -2,10 +2,11 @@ import type { Teacher } from '@unfurl/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { formatTeacherName } from '../../utils/names';
 import { formatCount } from '../../utils/numbers';
-import { joinParts } from '../../utils/text';
 import { Card, Skeleton, SkeletonGroup, Stack, Text, Touchable } from '../common';
 import { StyleTagList } from '../styles/StyleTag';
 import { PersonPlaceholder, PersonRow } from './PersonRow';
+
+const AVATAR_SIZE = 56;
 
 interface TeacherCardProps {
   teacher: Teacher;
@@ -20,7 +21,17 @@ export function TeacherCard({ teacher, onPress, action }: TeacherCardProps): Rea
       <PersonRow
         name={formatTeacherName(teacher)}
         photoUrl={teacher.photoUrl}
-        subtitle={joinParts([teacher.primaryCity, formatCount(teacher.followerCount, 'follower')])}
+        avatarSize={AVATAR_SIZE}
+        subtitle={
+          <>
+            <Text variant="detail" color="inkMuted" numberOfLines={1}>
+              {teacher.primaryCity}
+            </Text>
+            <Text variant="caption" color="inkMuted">
+              {formatCount(teacher.followerCount, 'follower')}
+            </Text>
+          </>
+        }
         onPress={() => onPress(teacher)}
         trailing={action}
       />
