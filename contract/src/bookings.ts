@@ -2,9 +2,15 @@ import * as yup from 'yup';
 import { CURRENCY_CODES, MAX_PRICE_MINOR, type Currency } from './currencies.ts';
 import type { EventSnapshot } from './events.ts';
 import { createEnumField, createIntegerField } from './fields.ts';
+import type { PersonSummary } from './users.ts';
 
 export const HOLD_MINUTES = 15;
 export const CANCELLATION_NOTICE_HOURS = 24;
+
+/** The server's page that a payment page opens once the student has submitted it. */
+export const PAYMENT_RETURN_PATH = '/payments/return';
+/** The server's page that a payment page's back link opens. The hold continues. */
+export const PAYMENT_BACK_PATH = '/payments/back';
 
 export type BookingStatus = 'pending_payment' | 'confirmed' | 'cancelled' | 'refunded' | 'failed';
 
@@ -32,6 +38,13 @@ export interface Refund {
   amountMinor: number;
   currency: Currency;
   updatedAt: string;
+}
+
+/** An item of `GET /me/refunds`: a refund that the teacher still owes. */
+export interface OwedRefund extends Refund {
+  eventId: string;
+  eventTitle: string;
+  student: PersonSummary | null;
 }
 
 export interface Booking {

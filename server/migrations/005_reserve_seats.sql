@@ -93,6 +93,10 @@ BEGIN
     booking := decision.booking;
     IF outcome = 'created' AND booking.status = 'confirmed' THEN
       confirmed_ids := confirmed_ids || booking.id;
+    ELSIF outcome = 'created' THEN
+      INSERT INTO payments (booking_id, account_id, next_check_at)
+      SELECT booking.id, payout_account_id, now_at + INTERVAL '30 seconds'
+      FROM teacher_profiles WHERE user_id = event.teacher_id;
     END IF;
     RETURN NEXT;
   END LOOP;

@@ -5,6 +5,10 @@ import type { ServerContext } from '../../context.ts';
 import { HttpError } from '../../http/httpError.ts';
 import { createBatcher } from '../../utils/batcher.ts';
 import { selectBookingJson } from '../../views/bookingJson.ts';
+import { createViewer } from '../../views/viewer.ts';
+import { openCheckout } from '../payments/openCheckout.ts';
+import { translateProviderError } from '../payments/paymentContext.ts';
+import { getBooking } from './getBooking.ts';
 
 const REFUSAL_MESSAGES = {
   already_booked: 'You already have a place at this event.',
@@ -32,7 +36,7 @@ type SeatDecision =
       idempotencyKey: string | null;
     };
 
-/** Confirms a free seat or holds a paid one. Throws the refusal as an HttpError. */
+/** Confirms a free seat, or holds a paid one and opens its payment page. Refuses by HttpError. */
 export type SeatReserver = (eventId: string, request: SeatRequest) => Promise<Booking>;
 
 /**
@@ -56,7 +60,7 @@ export function createSeatReserver(context: ServerContext): SeatReserver {
       ORDER BY decision.ordinality`);
   });
 
-  return async (eventId, request) => {
+  const takeSeat: SeatReserver = async (eventId, request) => {
     const decision = await decideRequest(request, eventId);
     if (decision.outcome === 'created') {
       context.changes.publish({ type: 'event.updated', eventId });
@@ -67,5 +71,12 @@ export function createSeatReserver(context: ServerContext): SeatReserver {
     const isReplay = idempotencyKey !== null && idempotencyKey === request.idempotencyKey;
     if (booking && isReplay) return booking;
     throw new HttpError(outcome, REFUSAL_MESSAGES[outcome], booking ? { booking } : {});
+  };
+
+  return async (eventId, request) => {
+    const booking = await takeSeat(eventId, request);
+    if (booking.status !== 'pending_payment') return booking;
+    await translateProviderError(context, openCheckout(context, booking.id));
+    return getBooking(context.db, createViewer(context, request.studentId), booking.id);
   };
 }

@@ -1,0 +1,32 @@
+import type { Infrastructure, ServerContext } from '../../context.ts';
+import { HttpError } from '../../http/httpError.ts';
+import { PaymentProviderError, type PaymentProvider } from '../../ports/paymentProvider.ts';
+
+export type PaymentContext = Infrastructure & Pick<ServerContext, 'paymentProvider'>;
+
+export function requireProvider({ paymentProvider }: PaymentContext): PaymentProvider {
+  if (paymentProvider) return paymentProvider;
+  throw new HttpError('payments_disabled', 'Payments are not set up on this server.');
+}
+
+/** Logs a PaymentProviderError, for work that is retried later. Rethrows any other error. */
+export function logProviderError({ logger }: Infrastructure, error: unknown): void {
+  if (!(error instanceof PaymentProviderError)) throw error;
+  logger.warn({ err: error }, 'payment provider call failed');
+}
+
+/** Awaits `work` on behalf of a client, for whom a PaymentProviderError becomes a 503. */
+export async function translateProviderError<Result>(
+  context: Infrastructure,
+  work: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work;
+  } catch (error) {
+    logProviderError(context, error);
+    throw new HttpError(
+      'provider_unavailable',
+      'The payment service is not available right now. Try again in a moment.',
+    );
+  }
+}
