@@ -17,6 +17,8 @@ export interface JobHandler {
   name: string;
   /** A cron expression, for a periodic job. */
   schedule?: string;
+  /** Runs on separate workers, so that a stalled outside service cannot delay other jobs. */
+  isSlow?: boolean;
   run: (payload: unknown) => Promise<void>;
 }
 
