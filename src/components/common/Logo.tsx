@@ -1,7 +1,7 @@
+import { LOGO_PATH, LOGO_STROKE_WIDTH, LOGO_VIEW_BOX_SIZE } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme, type ColorName } from '../../theme';
-import { LOGO_PATH, LOGO_STROKE_WIDTH, LOGO_VIEW_BOX_SIZE } from '../../theme/logoPath';
 
 interface LogoProps {
   size?: number;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../../theme';
 import { Icon } from './Icon';
@@ -11,6 +11,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'o
   value: string;
   onChangeText: (text: string) => void;
   onFocusChange?: (isFocused: boolean) => void;
+  ref?: Ref<TextInput>;
 }
 
 export function SearchField({

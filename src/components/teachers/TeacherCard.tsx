@@ -2,11 +2,12 @@ import type { Teacher } from '@unfurl/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { formatTeacherName } from '../../utils/names';
 import { formatCount } from '../../utils/numbers';
-import { Card, Skeleton, SkeletonGroup, Stack, Text, Touchable } from '../common';
+import { joinParts } from '../../utils/text';
+import { Card, Row, Skeleton, SkeletonGroup, Stack, Text, Touchable } from '../common';
 import { StyleTagList } from '../styles/StyleTag';
 import { PersonPlaceholder, PersonRow } from './PersonRow';
 
-const AVATAR_SIZE = 56;
+const AVATAR_SIZE = 52;
 
 interface TeacherCardProps {
   teacher: Teacher;
@@ -17,41 +18,31 @@ interface TeacherCardProps {
 
 export function TeacherCard({ teacher, onPress, action }: TeacherCardProps): ReactElement {
   return (
-    <Card>
-      <PersonRow
-        name={formatTeacherName(teacher)}
-        photoUrl={teacher.photoUrl}
-        avatarSize={AVATAR_SIZE}
-        subtitle={
-          <>
-            <Text variant="detail" color="inkMuted" numberOfLines={1}>
-              {teacher.primaryCity}
-            </Text>
-            <Text variant="caption" color="inkMuted">
-              {formatCount(teacher.followerCount, 'follower')}
-            </Text>
-          </>
-        }
-        onPress={() => onPress(teacher)}
-        trailing={action}
-      />
-      {/* This only enlarges the touch target. The row above is the card's accessible button. */}
-      <Touchable
-        feedback="row"
-        role={undefined}
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onPress(teacher)}
-      >
+    <Card gap="sm">
+      <Touchable feedback="card" onPress={() => onPress(teacher)}>
         <Stack gap="sm">
+          <PersonRow
+            name={formatTeacherName(teacher)}
+            photoUrl={teacher.photoUrl}
+            avatarSize={AVATAR_SIZE}
+            subtitle={joinParts([
+              teacher.primaryCity,
+              formatCount(teacher.followerCount, 'follower'),
+            ])}
+          />
           {teacher.bio ? (
-            <Text variant="detail" color="inkMuted" numberOfLines={2}>
+            <Text variant="detail" numberOfLines={2}>
               {teacher.bio}
             </Text>
           ) : null}
-          <StyleTagList yogaStyles={teacher.styles} maxCount={3} />
         </Stack>
       </Touchable>
+      <Row>
+        <Stack fill>
+          <StyleTagList yogaStyles={teacher.styles} maxCount={2} />
+        </Stack>
+        {action}
+      </Row>
     </Card>
   );
 }

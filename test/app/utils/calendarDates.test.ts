@@ -21,7 +21,7 @@ test('day arithmetic agrees with UTC in zones whose clocks change at midnight', 
       expect(addCalendarDays('2027-01-01', dayCount)).toBe(expected);
       expect(countDaysBetween('2027-01-01', expected)).toBe(dayCount);
     }),
-    { seed: 1, examples: [['America/Santiago', 247]] },
+    { examples: [['America/Santiago', 247]] },
   );
 });
 

@@ -22,6 +22,5 @@ test('every shape has only path commands, plain numbers and a valid colour', () 
         expect(shape.fill).toMatch(/^#[\da-f]{6}$/i);
       }
     }),
-    { seed: 1 },
   );
 });

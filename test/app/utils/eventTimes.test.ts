@@ -109,6 +109,6 @@ test('an in-person event keeps the venue’s date and time in every phone zone',
       expect(getEventDate(newYorkClass)).toBe('2027-03-16');
       expect(formatEventStart(newYorkClass, now)).toContain(`Tue 16 Mar, ${formatTime('20:30')}`);
     }),
-    { seed: 1, numRuns: 50 },
+    { numRuns: 50 },
   );
 });
