@@ -3,6 +3,7 @@ import { CURRENCY_CODES, isCurrency } from './currencies.ts';
 import { EVENT_MODES, EVENT_TYPES } from './events.ts';
 import {
   createBooleanField,
+  createDateField,
   createEnumField,
   createEnumListField,
   createIntegerField,
@@ -19,6 +20,8 @@ export const MAX_TITLE_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 4000;
 export const MAX_CAPACITY = 500;
 export const MAX_EVENT_DAYS = 30;
+export const MAX_SERIES_WEEKS = 26;
+export const MAX_CANCELLATION_NOTE_LENGTH = 500;
 
 const TIME_OF_DAY_PATTERN =
   /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)?$/;
@@ -36,7 +39,10 @@ function createDateTimeField(requiredMessage: string): yup.StringSchema<string> 
     });
 }
 
-/** The body of `POST /events`. The server adds the rules that need zone data. */
+/**
+ * The body of `POST /events`. `PATCH /events/:id` takes any of its fields, and `scope`. The server
+ * adds the rules that need zone data.
+ */
 export const eventInputSchema = yup.object({
   title: createTextField({ noun: 'a title', min: 3, max: MAX_TITLE_LENGTH }).required(
     'Enter a title',
@@ -97,6 +103,26 @@ export const eventInputSchema = yup.object({
     multiline: true,
   }).default(''),
   imageUrl: photoUrlField.default(null),
+  /** Makes a weekly series. Patching it on a draft replaces the later drafts; null removes them. */
+  repeatWeeklyUntil: createDateField().nullable(),
 });
 
 export type EventInput = yup.InferType<typeof eventInputSchema>;
+
+export const SERIES_SCOPES = ['single', 'following'] as const;
+
+/** `following` extends a call to the later dates of the event's series. */
+export type SeriesScope = (typeof SERIES_SCOPES)[number];
+
+export const seriesScopeSchema = yup.object({
+  scope: createEnumField(SERIES_SCOPES).default('single'),
+});
+
+/** The optional body of `POST /events/:id/cancel`. Cancelling a draft removes it from Studio. */
+export const eventCancellationSchema = seriesScopeSchema.shape({
+  note: createTextField({ noun: 'a note', max: MAX_CANCELLATION_NOTE_LENGTH, multiline: true })
+    .nullable()
+    .default(null),
+});
+
+export type EventCancellation = yup.InferType<typeof eventCancellationSchema>;

@@ -1,35 +1,37 @@
 import type { EventInput } from '@unfurl/contract';
 import sql from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
-import { resolvePhotoId } from '../photos/photoUrls.ts';
+import { consumeRateLimit, type RateLimit } from '../../db/rateLimits.ts';
+import { createViewer } from '../../views/viewer.ts';
 import { requireTeacher } from '../teachers/requireTeacher.ts';
-import { resolveEventTimes } from './eventTimes.ts';
+import { resolveEventDetails } from './eventDetails.ts';
+import { insertDraft } from './eventRows.ts';
+import { replaceRepeats } from './weeklySeries.ts';
 
-/** Saves a draft and returns its id. */
-export function createEvent(
-  { db, clock }: Infrastructure,
+const CREATION_LIMIT: RateLimit = { name: 'events created', maxHits: 1000, windowMinutes: 60 };
+
+/** Saves a draft, or a series of drafts, and returns the id of the first. */
+export async function createEvent(
+  context: Infrastructure,
   teacherId: string,
   input: EventInput,
+  idempotencyKey: string | null = null,
 ): Promise<string> {
-  return db.runTransaction(async transaction => {
-    await requireTeacher(transaction, teacherId);
-    const times = resolveEventTimes(input);
-    const photoId = await resolvePhotoId(transaction, teacherId, input.imageUrl, 'imageUrl');
-    const venue = input.mode === 'in_person' ? input : null;
-    const now = clock.now();
-    const event = await transaction.queryOne<{ id: string }>(sql`
-      INSERT INTO events (
-        teacher_id, title, type, styles, start_at, end_at, timezone, zone_label, start_local,
-        end_local, mode, venue_name, address, address_private, lat, lng, online_url, capacity,
-        price_minor, currency, description, photo_id, created_at, updated_at
-      ) VALUES (
-        ${teacherId}, ${input.title}, ${input.type}, ${input.styles}, ${times.startAt},
-        ${times.endAt}, ${times.timezone}, ${times.zoneLabel}, ${times.startLocal},
-        ${times.endLocal}, ${input.mode}, ${venue?.venueName}, ${venue?.address},
-        ${venue?.addressPrivate ?? false}, ${venue?.lat}, ${venue?.lng},
-        ${venue ? null : input.onlineUrl}, ${input.capacity}, ${input.priceMinor},
-        ${input.currency}, ${input.description}, ${photoId}, ${now}, ${now}
-      ) RETURNING id`);
-    return event.id;
+  await consumeRateLimit(context, CREATION_LIMIT, teacherId);
+  const viewer = createViewer(context, teacherId);
+
+  return context.db.runTransaction(async transaction => {
+    const teacher = await requireTeacher(transaction, teacherId);
+    const details = await resolveEventDetails(transaction, teacher, input);
+    const id = await insertDraft(transaction, viewer, details, { idempotencyKey });
+    if (id === null) {
+      const original = await transaction.queryOne<{ id: string }>(sql`
+        SELECT id FROM events WHERE teacher_id = ${teacherId} AND idempotency_key = ${idempotencyKey}`);
+      return original.id;
+    }
+    if (input.repeatWeeklyUntil) {
+      await replaceRepeats(transaction, viewer, { id, details }, input.repeatWeeklyUntil);
+    }
+    return id;
   });
 }

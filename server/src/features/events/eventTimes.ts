@@ -1,7 +1,10 @@
 import { MAX_EVENT_DAYS, type EventInput, type EventTimes } from '@unfurl/contract';
 import { millisecondsInDay } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { createFieldError } from '../../http/httpError.ts';
 import {
+  addCalendarDays,
   formatWallTime,
   formatZoneLabel,
   parseTimeZone,
@@ -10,10 +13,19 @@ import {
 
 const OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
 
+/** Returns "16 March" for `2027-03-16T20:30`. */
+export function formatDay(wallTime: string): string {
+  return format(parseISO(wallTime.slice(0, 10)), 'd MMMM');
+}
+
 function parseDateTime(text: string, zone: string, field: string): Date {
   const instant = OFFSET_PATTERN.test(text) ? new Date(text) : parseWallTime(text, zone);
   if (instant) return instant;
-  throw createFieldError(field, 'The clocks go forward then, so this time does not exist');
+  const day = formatDay(text);
+  throw createFieldError(
+    field,
+    `The clocks go forward on ${day}, so ${text.slice(11, 16)} does not exist`,
+  );
 }
 
 /** Converts the input's times to instants and wall times, and checks the event's length. */
@@ -38,4 +50,13 @@ export function resolveEventTimes(
     endLocal: formatWallTime(end, timezone),
     zoneLabel: formatZoneLabel(timezone),
   };
+}
+
+/** Moves an event by whole days. Its wall times stay the same across a clock change. */
+export function shiftEventTimes(times: EventTimes, dayCount: number): EventTimes {
+  return resolveEventTimes({
+    startAt: addCalendarDays(times.startLocal, dayCount),
+    endAt: addCalendarDays(times.endLocal, dayCount),
+    timezone: times.timezone,
+  });
 }
