@@ -7,10 +7,11 @@ import type { PersonSummary } from './users.ts';
 export const HOLD_MINUTES = 15;
 export const CANCELLATION_NOTICE_HOURS = 24;
 
+export const PAYMENT_PATH_PREFIX = '/payments/';
 /** The server's page that a payment page opens once the student has submitted it. */
-export const PAYMENT_RETURN_PATH = '/payments/return';
+export const PAYMENT_RETURN_PATH = `${PAYMENT_PATH_PREFIX}return`;
 /** The server's page that a payment page's back link opens. The hold continues. */
-export const PAYMENT_BACK_PATH = '/payments/back';
+export const PAYMENT_BACK_PATH = `${PAYMENT_PATH_PREFIX}back`;
 
 export type BookingStatus = 'pending_payment' | 'confirmed' | 'cancelled' | 'refunded' | 'failed';
 
@@ -87,4 +88,9 @@ export function isCancellable(booking: Booking, now: Date): boolean {
 
 export function isLiveHold(booking: Booking, now: Date): boolean {
   return booking.status === 'pending_payment' && now.getTime() < Date.parse(booking.holdExpiresAt);
+}
+
+/** True for a refund that the teacher can retry or record as repaid. */
+export function needsTeacherAction(refund: Refund): boolean {
+  return refund.status === 'delayed' || refund.status === 'failed';
 }

@@ -1,6 +1,51 @@
-import type { ReactElement } from 'react';
+import { isLiveHold } from '@unfurl/contract';
+import { useEffect, type ReactElement } from 'react';
 import { Page, TopBar } from '../../components/common';
+import { OfflineBar, QueryView } from '../../components/data';
+import { useEvent } from '../../hooks/data/useEvent';
+import { useNow } from '../../hooks/useNow';
+import type { StackScreenProps } from '../../types/routes';
+import { BookingTerms } from './parts/BookingTerms';
+import { EventSummary, EventSummarySkeleton } from './parts/EventSummary';
+import { OverlapWarning } from './parts/OverlapWarning';
+import { PriceHeader } from './parts/PriceHeader';
+import { ReserveFooter } from './parts/ReserveFooter';
 
-export function CheckoutScreen(): ReactElement {
-  return <Page header={<TopBar title="Checkout" />}>{null}</Page>;
+export function CheckoutScreen({ navigation, route }: StackScreenProps<'Checkout'>): ReactElement {
+  const { eventId } = route.params;
+  const eventQuery = useEvent(eventId);
+  const now = useNow();
+  const booking = eventQuery.data?.myBooking;
+  const isConfirmed = booking?.status === 'confirmed';
+  const holdId = booking && isLiveHold(booking, now) ? booking.id : null;
+
+  // Following the event, not the response, also covers a reservation whose response was lost.
+  useEffect(() => {
+    if (isConfirmed) navigation.replace('Reserved', { eventId });
+    else if (holdId) navigation.replace('Pay', { bookingId: holdId });
+  }, [navigation, eventId, isConfirmed, holdId]);
+
+  return (
+    <Page
+      gap="lg"
+      header={
+        <>
+          <TopBar title="Checkout" />
+          <OfflineBar updatedAt={eventQuery.dataUpdatedAt} />
+        </>
+      }
+      footer={eventQuery.data && <ReserveFooter event={eventQuery.data} now={now} />}
+    >
+      <QueryView query={eventQuery} skeleton={<EventSummarySkeleton />}>
+        {event => (
+          <>
+            <PriceHeader event={event} />
+            <OverlapWarning eventId={eventId} now={now} />
+            <EventSummary event={event} now={now} />
+            <BookingTerms event={event} now={now} />
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
 }
