@@ -1,9 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { userPatchSchema, type UserPatch } from '@unfurl/contract';
-import type { ReactElement } from 'react';
+import { userPatchSchema, type NamedPoint, type UserPatch } from '@unfurl/contract';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Button, FormTextField, Page, Section } from '../../components/common';
 import { OfflineBar, showErrorToast } from '../../components/data';
+import { PlaceField } from '../../components/places/PlaceField';
 import { StyleTileGrid } from '../../components/styles/StyleTileGrid';
 import { applyFieldErrors } from '../../hooks/applyFieldErrors';
 import { useUpdateUser } from '../../hooks/data/useUpdateUser';
@@ -16,13 +17,17 @@ const DEFAULT_VALUES: UserPatch = { displayName: '', styles: [] };
 export function OnboardingScreen(): ReactElement {
   const updateUser = useUpdateUser();
   const form = useForm({ resolver: yupResolver(userPatchSchema), defaultValues: DEFAULT_VALUES });
+  const [home, setHome] = useState<NamedPoint | null>(null);
 
   function handleError(error: Error): void {
     if (!applyFieldErrors(error, form)) showErrorToast(error);
   }
 
   const submitDetails = form.handleSubmit(patch =>
-    updateUser.mutate(patch, { onError: handleError }),
+    updateUser.mutate(
+      { ...patch, homeName: home?.name, homeLat: home?.lat, homeLng: home?.lng },
+      { onError: handleError },
+    ),
   );
 
   return (
@@ -41,6 +46,13 @@ export function OnboardingScreen(): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
+      />
+      <PlaceField
+        label="Home area"
+        hint="Optional. Only you see it, and Discover starts there."
+        clearLabel="No home area"
+        value={home}
+        onChange={setHome}
       />
       <Section title="Favourite styles" subtitle="Choose any that you enjoy or want to try.">
         <Controller
