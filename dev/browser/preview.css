@@ -33,6 +33,11 @@ textarea {
   visibility: hidden;
 }
 
+/* An inactive tab is only drawn behind the active one, so the Tab key would still reach it. */
+[style*='z-index: -1'] [aria-hidden='true'] {
+  visibility: hidden;
+}
+
 @media (min-width: 600px) {
   html {
     display: grid;

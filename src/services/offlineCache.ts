@@ -5,8 +5,12 @@ import {
   persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
-import { OFFLINE_CACHE_MAX_BYTES, OFFLINE_CACHE_VERSION } from '../config/cache';
-import { limitQueries, type DehydratedQuery } from './offlineCacheLimit';
+import {
+  OFFLINE_CACHE_MAX_BYTES,
+  OFFLINE_CACHE_MAX_PAGES,
+  OFFLINE_CACHE_VERSION,
+} from '../config/cache';
+import { limitQueries, truncatePages, type DehydratedQuery } from './offlineCacheLimit';
 import { persistedQueryKeys } from './persistedQueryKeys';
 import type { UserStorage } from './userStorage';
 
@@ -39,7 +43,7 @@ function resetFetchState(query: DehydratedQuery): DehydratedQuery {
 
 function serializeClient(client: PersistedClient): string {
   const queriesByPriority = client.clientState.queries
-    .map(resetFetchState)
+    .map(query => truncatePages(resetFetchState(query), OFFLINE_CACHE_MAX_PAGES))
     .sort((first, second) => getRootIndex(first.queryKey) - getRootIndex(second.queryKey));
   const queries = limitQueries(queriesByPriority, OFFLINE_CACHE_MAX_BYTES);
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });

@@ -15,7 +15,7 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data;
 }
 
-function truncatePages(query: DehydratedQuery, pageCount: number): DehydratedQuery {
+export function truncatePages(query: DehydratedQuery, pageCount: number): DehydratedQuery {
   const { data } = query.state;
   if (!isInfiniteData(data)) return query;
   const pages = data.pages.slice(0, pageCount);

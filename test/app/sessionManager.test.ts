@@ -91,15 +91,21 @@ test('search results are not persisted', async () => {
   expect(await readAfterColdStart(['events'])).toBeUndefined();
 });
 
-test('a 5 MB feed is stored in about 1 MB', async () => {
+test.each([
+  { limit: 'five pages', pageBytes: 100, expectedPageCount: 5 },
+  { limit: '1 MB', pageBytes: 300_000, expectedPageCount: 3 },
+])('a long feed is cut to $limit', async ({ pageBytes, expectedPageCount }) => {
   const { queryClient } = await signInWithCachedFeed();
-  const pages = Array(100).fill({ items: ['x'.repeat(50_000)], nextCursor: 'next' });
-  queryClient.setQueryData(['feed'], { pages, pageParams: Array(100).fill('next') });
+  const pages = Array(20).fill({ items: ['x'.repeat(pageBytes)], nextCursor: 'next' });
+  queryClient.setQueryData(['feed'], { pages, pageParams: Array(20).fill('next') });
 
-  expect((await readAfterColdStart(['feed'])).pages).toHaveLength(19);
+  expect((await readAfterColdStart(['feed'])).pages).toHaveLength(expectedPageCount);
 });
 
 test('a corrupt cache while offline keeps the token for a retry', async () => {
+  // The persistence library logs the parse error.
+  vi.spyOn(console, 'error').mockReturnValue();
+  vi.spyOn(console, 'warn').mockReturnValue();
   await signInWithCachedFeed();
   storedValues.set('user/user-a/offlineCache', '{"truncated');
 

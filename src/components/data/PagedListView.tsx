@@ -47,6 +47,7 @@ export function PagedListView<Row>({
   footer,
   onRefresh,
   listRef: callerListRef,
+  contentContainerStyle = listContentStyle,
   ...listProps
 }: PagedListViewProps<Row>): ReactElement {
   const ownListRef = useRef<FlashListRef<Row>>(null);
@@ -63,13 +64,14 @@ export function PagedListView<Row>({
 
   return (
     <FlashList
-      contentContainerStyle={listContentStyle}
+      contentContainerStyle={[contentContainerStyle, data.length === 0 && styles.fill]}
       ItemSeparatorComponent={CardSeparator}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // By default, rows that are inserted at the top stay hidden above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={1}
+      tabIndex={0}
       {...listProps}
       ref={listRef}
       data={data}
@@ -78,7 +80,9 @@ export function PagedListView<Row>({
         if (canFetchNextPage) void query.fetchNextPage();
       }}
       ListEmptyComponent={
-        <View>{isLoaded ? empty : <QueryFallback query={query} skeleton={skeleton} />}</View>
+        <View style={styles.fill}>
+          {isLoaded ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+        </View>
       }
       ListFooterComponent={
         <View>{query.hasNextPage ? <NextPageStatus query={query} /> : isLoaded && footer}</View>
@@ -87,4 +91,4 @@ export function PagedListView<Row>({
   );
 }
 
-const styles = StyleSheet.create({ nextPage: { paddingTop: spacing.lg } });
+const styles = StyleSheet.create({ fill: { flexGrow: 1 }, nextPage: { paddingTop: spacing.lg } });

@@ -60,8 +60,7 @@ export function CodeForm({ sentCode, onCodeSent, onChangeEmail }: CodeFormProps)
           Check your e-mail
         </Text>
         <Text variant="detail" color="inkMuted">
-          We’ve sent a code to <Text variant="detailStrong">{email}</Text>. It works for{' '}
-          {SIGN_IN_CODE_MINUTES} minutes.
+          We’ve sent a code to <Text variant="detailStrong">{email}</Text>
         </Text>
       </Stack>
       {/* A `maxLength` would truncate a code that is pasted with spaces. */}
@@ -69,6 +68,7 @@ export function CodeForm({ sentCode, onCodeSent, onChangeEmail }: CodeFormProps)
         control={form.control}
         name="code"
         label="Six-digit code"
+        hint={`It works for ${SIGN_IN_CODE_MINUTES} minutes.`}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
