@@ -19,14 +19,24 @@ export interface Keyset {
   order: Sql;
 }
 
+export interface TimePosition {
+  time: Date;
+  id: string;
+}
+
 export function createCursorError(): Error {
   return createFieldError('cursor', 'This is not a cursor from this list');
 }
 
-export function parseTimeCursor(cursor: string): { time: Date; id: string } {
+export function parseTimeCursor(cursor: string): TimePosition {
   const [, epochMs, id] = /^(\d{1,14})_(.+)$/.exec(cursor) ?? [];
   if (!isUuid(id)) throw createCursorError();
   return { time: new Date(Number(epochMs)), id };
+}
+
+/** The cursor that `parseTimeCursor` reads. The columns are SQL source text, never input. */
+export function selectTimeCursor(timeColumn: string, idColumn: string): Sql {
+  return raw(`(date_part('epoch', ${timeColumn}) * 1000)::bigint || '_' || ${idColumn}`);
 }
 
 /** `timeColumn` and `idColumn` are SQL source text, never input. */
@@ -38,7 +48,7 @@ export function createTimeKeyset(
   const position = cursor ? parseTimeCursor(cursor) : null;
   const comparison = raw(`(${timeColumn}, ${idColumn}) ${direction === 'ASC' ? '>' : '<'}`);
   return {
-    cursor: raw(`(date_part('epoch', ${timeColumn}) * 1000)::bigint || '_' || ${idColumn}`),
+    cursor: selectTimeCursor(timeColumn, idColumn),
     filter: position
       ? sql`AND ${comparison} (${position.time}::timestamptz, ${position.id}::uuid)`
       : empty,
