@@ -13,6 +13,9 @@ const untranspiledPackagePrefixes = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
+  // The first render of App transforms lazily required modules when the cache is empty.
+  testTimeout: 120_000,
   clearMocks: true,
   testMatch: ['<rootDir>/test/app/**/*.test.tsx'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],

@@ -1,9 +1,8 @@
 // Builds the release JavaScript bundle of each platform, as Gradle and Xcode do.
 import { rmSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { checkBundleSources } from './bundleSources.ts';
 import {
   PLATFORMS,
-  PROJECT_ROOT,
   readProjectFile,
   reportResult,
   resolveProjectPath,
@@ -11,8 +10,6 @@ import {
   runNodeScript,
   type Platform,
 } from './project.ts';
-
-const FORBIDDEN_DIRECTORIES = ['dev', 'test', 'bench', 'server', 'scripts'];
 
 const HERMESC_PATHS: Record<string, string> = {
   'darwin-arm64': 'osx-bin/hermesc',
@@ -58,21 +55,10 @@ function compileBytecode(bundlePath: string): void {
   printFileSize(bytecodePath);
 }
 
-function checkSources(bundlePath: string): string[] {
-  const sourceMap: { sources: string[] } = JSON.parse(readProjectFile(`${bundlePath}.map`));
-  const sourcePaths = sourceMap.sources.map(source => path.relative(PROJECT_ROOT, source));
-  // Without this, a change in the source map's path format would make the check always pass.
-  if (!sourcePaths.includes('App.tsx')) return ['App.tsx is not in the source map.'];
-  return sourcePaths
-    .filter(sourcePath =>
-      FORBIDDEN_DIRECTORIES.some(directory => sourcePath.startsWith(directory + path.sep)),
-    )
-    .map(sourcePath => `${sourcePath} must not be in a release bundle.`);
-}
-
 for (const platform of PLATFORMS) {
   console.log(`Bundling for ${platform}`);
   const bundlePath = buildBundle(platform);
   compileBytecode(bundlePath);
-  reportResult(`${platform} bundle sources`, checkSources(bundlePath));
+  const sourceMap: { sources: string[] } = JSON.parse(readProjectFile(`${bundlePath}.map`));
+  reportResult(`${platform} bundle sources`, checkBundleSources(sourceMap.sources));
 }

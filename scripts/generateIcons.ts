@@ -1,4 +1,4 @@
-// Generates both platforms' icons and launch screen assets from the logo and palette in src/theme.
+// Generates both platforms' icons and launch screen assets from the logo and the palette.
 import { darkPalette, lightPalette, type Palette } from '../src/theme/palette.ts';
 import { renderLogoDrawable, renderLogoPng } from './logoImages.ts';
 import { writeProjectFile } from './project.ts';

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { LOGO_PATH, LOGO_STROKE_WIDTH, LOGO_VIEW_BOX_SIZE } from '../src/theme/logoPath.ts';
+import { LOGO_PATH, LOGO_STROKE_WIDTH, LOGO_VIEW_BOX_SIZE } from '@unfurl/contract';
 
 interface LogoImage {
   /** The side of the square image: pixels for a PNG, dp for a vector drawable. */
