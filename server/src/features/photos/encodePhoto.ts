@@ -2,6 +2,9 @@ import { MAX_PHOTO_PIXELS, PHOTO_SIZES, type PhotoSize } from '@unfurl/contract'
 import sharp from 'sharp';
 import { createFieldError, HttpError } from '../../http/httpError.ts';
 
+/** A file's path or its content. */
+export type ImageSource = string | Buffer;
+
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif', 'tiff'];
 
 // Each upload is read once, so libvips's operation cache would only hold memory.
@@ -17,7 +20,7 @@ export function createPhotoTooLargeError(limit: string): HttpError {
 }
 
 // sharp writes no metadata unless asked to.
-function resizeToJpeg(source: string | Buffer, size: PhotoSize): Promise<Buffer> {
+function resizeToJpeg(source: ImageSource, size: PhotoSize): Promise<Buffer> {
   return sharp(source, { autoOrient: true, failOn: 'error' })
     .resize(PHOTO_SIZES[size], PHOTO_SIZES[size], { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -26,8 +29,8 @@ function resizeToJpeg(source: string | Buffer, size: PhotoSize): Promise<Buffer>
 }
 
 /** Re-encodes the file upright, without metadata, at each stored size. */
-export async function encodePhoto(filePath: string): Promise<Record<PhotoSize, Buffer>> {
-  const { format, width, height } = await sharp(filePath, { limitInputPixels: false })
+export async function encodePhoto(source: ImageSource): Promise<Record<PhotoSize, Buffer>> {
+  const { format, width, height } = await sharp(source, { limitInputPixels: false })
     .metadata()
     .catch(throwUnreadableError);
   if (!ACCEPTED_FORMATS.includes(format)) throwUnreadableError();
@@ -35,7 +38,7 @@ export async function encodePhoto(filePath: string): Promise<Record<PhotoSize, B
     throw createPhotoTooLargeError(`${MAX_PHOTO_PIXELS / 1e6} megapixels`);
   }
 
-  const large = await resizeToJpeg(filePath, 'large').catch(throwUnreadableError);
+  const large = await resizeToJpeg(source, 'large').catch(throwUnreadableError);
   return {
     large,
     medium: await resizeToJpeg(large, 'medium'),

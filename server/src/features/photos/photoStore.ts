@@ -4,17 +4,17 @@ import sql from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
 import type { Queryable } from '../../db/database.ts';
 import { createNotFoundError } from '../../http/httpError.ts';
-import { encodePhoto } from './encodePhoto.ts';
+import { encodePhoto, type ImageSource } from './encodePhoto.ts';
 
 const UNUSED_PHOTO_HOURS = 24;
 
 export async function storePhoto(
   { db, clock }: Infrastructure,
   ownerId: string,
-  filePath: string,
+  source: ImageSource,
   idempotencyKey: string | null,
 ): Promise<UploadedPhoto> {
-  const variants = await encodePhoto(filePath);
+  const variants = await encodePhoto(source);
   return db.runTransaction(async transaction => {
     const { id, url } = await transaction.queryOne<{ id: string; url: string }>(sql`
       INSERT INTO photos (owner_id, idempotency_key, created_at)
