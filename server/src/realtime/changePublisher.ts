@@ -1,3 +1,4 @@
+import type { MessageFrame } from '@unfurl/contract';
 import type { Logger } from 'pino';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../db/database.ts';
@@ -9,8 +10,7 @@ const COALESCING_DELAY_MS = 100;
 /** A committed change that open sockets should hear about. It carries ids only. */
 export type Change =
   | { type: 'event.updated'; eventId: string }
-  | { type: 'message.created'; messageId: string }
-  | { type: 'message.deleted'; messageId: string; authorId: string; eventId: string | null }
+  | MessageFrame
   | { type: 'push.created'; pushId: string }
   /** Some of the user's sessions were revoked. */
   | { type: 'sessions.revoked'; userId: string };

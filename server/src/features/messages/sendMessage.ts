@@ -53,6 +53,8 @@ export async function sendMessage(
     if (id === newId) await enqueueJobs(transaction, messageCreatedJob, [{ messageId: id }]);
     return id;
   });
-  if (messageId === newId) changes.publish({ type: 'message.created', messageId });
+  if (messageId === newId) {
+    changes.publish({ type: 'message.created', messageId, authorId, eventId: input.eventId });
+  }
   return messageId;
 }

@@ -1,0 +1,112 @@
+import type { Refund, RefundStatus } from '@unfurl/contract';
+import sql from 'sql-template-tag';
+import type { Infrastructure, ServerContext } from '../../../context.ts';
+import { refundUpdatedJob } from '../../../jobs/domainJobs.ts';
+import { handleJob, type JobHandler } from '../../../jobs/job.ts';
+import { REFUND_JSON } from '../../../views/bookingJson.ts';
+import { createDeliveryHandlers, enqueueNotice } from '../delivery.ts';
+import type { Notice } from '../notice.ts';
+import { findEvent } from './queries.ts';
+import { createEventLink, formatStart } from './formatting.ts';
+import { describeRefund, describeRefundProblem, type RefundText } from './refundText.ts';
+
+const LATE_PAYMENT_SENTENCE = 'Your payment arrived too late to book a place.';
+
+interface RefundSource {
+  refundId: string;
+  status: RefundStatus;
+}
+
+interface RefundDetails {
+  refund: Refund;
+  eventId: string;
+  studentId: string | null;
+  /** The money arrived for a booking that had already failed. */
+  isLatePayment: boolean;
+}
+
+async function findRefundDetails(
+  { db }: Infrastructure,
+  refundId: string,
+): Promise<RefundDetails | undefined> {
+  const [details] = await db.query<RefundDetails>(sql`
+    SELECT ${REFUND_JSON} AS refund, event_id AS "eventId", student_id AS "studentId",
+      status = 'failed' AS "isLatePayment"
+    FROM bookings booking WHERE id = (SELECT booking_id FROM refunds WHERE id = ${refundId})`);
+  return details;
+}
+
+function createRefundNotice(
+  name: string,
+  describe: (details: RefundDetails) => RefundText,
+): Notice<RefundSource> {
+  async function renderText(
+    context: Infrastructure,
+    { refundId, status }: RefundSource,
+  ): Promise<{ eventId: string; title: string; body: string } | null> {
+    const details = await findRefundDetails(context, refundId);
+    // A later status has its own notice.
+    if (details?.refund.status !== status) return null;
+    const event = await findEvent(context, details.eventId);
+    if (!event) return null;
+    const { heading, sentence } = describe(details);
+    return {
+      eventId: event.id,
+      title: `${heading}: ${event.title}`,
+      body: `${formatStart(event)}. ${sentence}`,
+    };
+  }
+
+  return {
+    name,
+    async renderPush(context, source) {
+      const text = await renderText(context, source);
+      return text && { title: text.title, body: text.body, target: { eventId: text.eventId } };
+    },
+    async renderMail(context, source) {
+      const text = await renderText(context, source);
+      if (!text) return null;
+      const blocks = [text.body, createEventLink(context, text.eventId)];
+      return { subject: text.title, heading: text.title, blocks };
+    },
+  };
+}
+
+const studentNotice = createRefundNotice('refund', ({ refund, isLatePayment }) => {
+  const { heading, sentence } = describeRefund(refund);
+  return { heading, sentence: isLatePayment ? `${LATE_PAYMENT_SENTENCE} ${sentence}` : sentence };
+});
+
+const teacherNotice = createRefundNotice('refund_problem', ({ refund }) =>
+  describeRefundProblem(refund),
+);
+
+async function announceRefund(context: Infrastructure, refundId: string): Promise<void> {
+  const details = await findRefundDetails(context, refundId);
+  if (!details || details.refund.status === 'waived') return;
+  const { status, updatedAt } = details.refund;
+  // Two queued jobs for one refund both read its current status, so they share this key.
+  const request = {
+    source: { refundId, status },
+    deduplicationKey: `${refundId}:${status}:${updatedAt}`,
+  };
+
+  await enqueueNotice(context, studentNotice, {
+    ...request,
+    recipients: sql`SELECT ${details.studentId}::uuid`,
+  });
+  if (status === 'delayed' || status === 'failed') {
+    await enqueueNotice(context, teacherNotice, {
+      ...request,
+      recipients: sql`SELECT teacher_id FROM events WHERE id = ${details.eventId}`,
+    });
+  }
+}
+
+export function createRefundHandlers(context: ServerContext): JobHandler[] {
+  return [
+    handleJob(refundUpdatedJob, ({ refundId }) => announceRefund(context, refundId)),
+    ...createDeliveryHandlers(context, studentNotice),
+    ...createDeliveryHandlers(context, teacherNotice),
+  ];
+}
