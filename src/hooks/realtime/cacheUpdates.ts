@@ -1,0 +1,87 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { EventUpdatedFrame, MessageFrame, YogaEvent } from '@unfurl/contract';
+import { getFeedItemTime } from '../../utils/feedItems';
+import { findCachedEntity, updateCachedEntity } from '../data/entityCache';
+import { queryKeys } from '../data/queryKeys';
+import { addAnnouncedPost, getCachedFeedItems, removeAnnouncedPosts } from '../data/useFeed';
+
+// Each function applies a frame to the cache and returns the keys of the queries to refetch.
+
+function isSameBooking(
+  { myBooking: cached }: YogaEvent,
+  { myBooking: current }: EventUpdatedFrame,
+): boolean {
+  if (!cached || !current) return !cached && !current;
+  return (
+    cached.id === current.id &&
+    cached.status === current.status &&
+    (cached.refund?.status ?? null) === current.refundStatus
+  );
+}
+
+/** An empty Feed has no reading position to keep, so it is refetched instead. */
+function announcePost(queryClient: QueryClient, itemKey: string): QueryKey[] {
+  if (getCachedFeedItems(queryClient).length === 0) return [queryKeys.feed];
+  addAnnouncedPost(queryClient, itemKey);
+  return [];
+}
+
+function isNewToFeed(queryClient: QueryClient, frame: EventUpdatedFrame): boolean {
+  if (!frame.following || frame.status !== 'published' || !frame.publishedAt) return false;
+  const [newestItem] = getCachedFeedItems(queryClient);
+  return !newestItem || frame.publishedAt >= getFeedItemTime(newestItem);
+}
+
+/** A change to the seat counts alone causes no request, except on the teacher's own phone. */
+export function applyEventUpdate(
+  queryClient: QueryClient,
+  userId: string,
+  frame: EventUpdatedFrame,
+): QueryKey[] {
+  const { eventId, placesLeft, bookedCount, status, updatedAt } = frame;
+  const cached = findCachedEntity(queryClient, 'event', eventId)?.entity;
+  updateCachedEntity(queryClient, 'event', eventId, event => ({
+    ...event,
+    placesLeft,
+    bookedCount,
+    status,
+    updatedAt,
+  }));
+
+  const staleKeys: QueryKey[] = [];
+  const detailKey = [...queryKeys.event, eventId];
+  const isOwnEvent = frame.teacherId === userId;
+  if (isOwnEvent) staleKeys.push(queryKeys.studio, queryKeys.registrations);
+  if (cached && (cached.updatedAt !== updatedAt || cached.status !== status)) {
+    staleKeys.push(detailKey, queryKeys.events);
+    if (frame.following) staleKeys.push(queryKeys.feed);
+    if (frame.myBooking || isOwnEvent) staleKeys.push(queryKeys.schedule);
+  }
+  // Feed shows an event's messages only while the booking is confirmed.
+  if (cached && !isSameBooking(cached, frame)) {
+    staleKeys.push(detailKey, queryKeys.booking, queryKeys.schedule, queryKeys.feed);
+  }
+
+  if (isNewToFeed(queryClient, frame))
+    staleKeys.push(...announcePost(queryClient, frame.seriesId ?? eventId));
+  if (status === 'cancelled') removeAnnouncedPosts(queryClient, [eventId]);
+  return staleKeys;
+}
+
+export function applyMessageCreation(
+  queryClient: QueryClient,
+  userId: string,
+  { messageId, authorId }: MessageFrame,
+): QueryKey[] {
+  const listKey = [...queryKeys.messages, authorId];
+  return authorId === userId ? [listKey] : [listKey, ...announcePost(queryClient, messageId)];
+}
+
+export function applyMessageDeletion(
+  queryClient: QueryClient,
+  { messageId, authorId }: MessageFrame,
+): QueryKey[] {
+  removeAnnouncedPosts(queryClient, [messageId]);
+  if (!findCachedEntity(queryClient, 'message', messageId)) return [];
+  return [queryKeys.feed, [...queryKeys.messages, authorId], [...queryKeys.message, messageId]];
+}
