@@ -22,6 +22,7 @@ export * from './safety.ts';
 export * from './schedule.ts';
 export * from './search.ts';
 export * from './sharing.ts';
+export * from './socialSignIn.ts';
 export * from './studio.ts';
 export * from './styles.ts';
 export * from './teachers.ts';
