@@ -1,6 +1,29 @@
+import { blockSchema, pageQuerySchema, reportSchema } from '@unfurl/contract';
 import type { ServerContext } from '../../context.ts';
 import type { Feature } from '../../feature.ts';
+import { parseInput } from '../../http/parseInput.ts';
+import { defineRoute, getIdParam } from '../../http/route.ts';
+import { handleJob } from '../../jobs/job.ts';
+import { blockUser, listBlockedUsers, unblockUser } from './blocks.ts';
+import { createReport } from './createReport.ts';
+import { reportCreatedJob, sendReportMail } from './reportMail.ts';
 
-export function createSafetyFeature(_context: ServerContext): Feature {
-  return { routes: [] };
+export function createSafetyFeature(context: ServerContext): Feature {
+  return {
+    routes: [
+      defineRoute('POST /reports', ({ request, userId }) =>
+        createReport(context, userId, parseInput(reportSchema, request.body)),
+      ),
+      defineRoute('GET /blocks', ({ request, userId }) =>
+        listBlockedUsers(context.db, userId, parseInput(pageQuerySchema, request.query)),
+      ),
+      defineRoute('POST /blocks', ({ request, userId }) =>
+        blockUser(context, userId, parseInput(blockSchema, request.body).userId),
+      ),
+      defineRoute('DELETE /blocks/:userId', ({ request, userId }) =>
+        unblockUser(context.db, userId, getIdParam(request, 'userId')),
+      ),
+    ],
+    jobs: [handleJob(reportCreatedJob, ({ reportId }) => sendReportMail(context, reportId))],
+  };
 }
