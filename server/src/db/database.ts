@@ -81,7 +81,10 @@ export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
   return pool;
 }
 
-export function createDatabase(settings: ServerSettings, logger: Logger): Database {
+export function createDatabase(
+  settings: Pick<ServerSettings, 'databaseUrl' | 'databasePoolSize' | 'publicUrl'>,
+  logger: Logger,
+): Database {
   const options = Object.entries({ ...SESSION_SETTINGS, 'unfurl.public_url': settings.publicUrl })
     .map(([name, value]) => `-c ${name}=${value}`)
     .join(' ');

@@ -84,6 +84,7 @@ function PlacePicker({
   return (
     <Stack fill gutter>
       <SearchField
+        ref={inputRef}
         label={townsOnly ? 'Town or city' : 'Town or neighbourhood'}
         maxLength={MAX_PLACE_QUERY_LENGTH}
         value={text}

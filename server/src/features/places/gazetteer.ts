@@ -1,10 +1,70 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import sql from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
-import type { Queryable } from '../../db/database.ts';
+import { createDatabase, type Queryable } from '../../db/database.ts';
+import { importBundledPlaces, type LoadOptions } from './import/bundledPlaces.ts';
 
-export function startGazetteerLoad(_context: Infrastructure): () => Promise<void> {
-  return async () => {};
+const LOCK_POLL_INTERVAL_MS = 1000;
+const RETRY_DELAY_MS = 10_000;
+const LOCK_KEY = sql`hashtext('unfurl gazetteer')`;
+
+export async function isGazetteerLoaded(db: Queryable): Promise<boolean> {
+  const rows = await db.query(sql`SELECT FROM gazetteer_status`);
+  return rows.length > 0;
 }
 
-export async function isGazetteerLoaded(_db: Queryable): Promise<boolean> {
-  return false;
+export async function markGazetteerLoaded(db: Queryable): Promise<void> {
+  await db.query(sql`INSERT INTO gazetteer_status VALUES (true) ON CONFLICT DO NOTHING`);
+}
+
+async function tryLock(connection: Queryable): Promise<boolean> {
+  const { isAcquired } = await connection.queryOne<{ isAcquired: boolean }>(
+    sql`SELECT pg_try_advisory_lock(${LOCK_KEY}) AS "isAcquired"`,
+  );
+  return isAcquired;
+}
+
+/**
+ * Resolves once this or another process has loaded the gazetteer. `connection` must be a pool of
+ * one, because its session holds the lock. Every write is an upsert, so an interrupted load is
+ * simply repeated.
+ */
+export async function ensureGazetteer(connection: Queryable, options: LoadOptions): Promise<void> {
+  while (!(await tryLock(connection))) {
+    await sleep(LOCK_POLL_INTERVAL_MS, null, { signal: options.signal });
+  }
+  try {
+    if (await isGazetteerLoaded(connection)) return;
+    await importBundledPlaces(connection, options);
+    await markGazetteerLoaded(connection);
+  } finally {
+    await connection.query(sql`SELECT pg_advisory_unlock(${LOCK_KEY})`);
+  }
+}
+
+/** Loads the gazetteer in the background, retrying on failure. The returned function stops it. */
+export function startGazetteerLoad({ settings, logger }: Infrastructure): () => Promise<void> {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const connection = createDatabase({ ...settings, databasePoolSize: 1 }, logger);
+  const onProgress = (percent: number): void => logger.info({ percent }, 'loading the gazetteer');
+
+  async function loadWithRetries(): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        return await ensureGazetteer(connection, { signal, onProgress });
+      } catch (err) {
+        if (signal.aborted) return;
+        logger.error({ err, retryDelayMs: RETRY_DELAY_MS }, 'gazetteer load failed');
+        // The sleep rejects only on abort, which ends the loop.
+        await sleep(RETRY_DELAY_MS, null, { signal }).catch(() => {});
+      }
+    }
+  }
+
+  const completion = loadWithRetries().finally(() => connection.close());
+  return () => {
+    controller.abort();
+    return completion;
+  };
 }

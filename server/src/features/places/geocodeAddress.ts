@@ -1,11 +1,17 @@
-import type { GeoPoint, Place } from '@unfurl/contract';
+import type { GeoPoint, Place, PlacePrecision } from '@unfurl/contract';
 import type { Queryable } from '../../db/database.ts';
+import { matchPlaces } from './search/matchPlaces.ts';
+
+// The centre of a region or a country can be hundreds of kilometres from the venue.
+const VENUE_PRECISIONS: PlacePrecision[] = ['address', 'street', 'postcode', 'town'];
 
 /** Returns the best exact match for a typed address, preferring matches close to `near`. */
 export async function geocodeAddress(
-  _db: Queryable,
-  _address: string,
-  _near: GeoPoint | null,
+  db: Queryable,
+  address: string,
+  near: GeoPoint | null,
 ): Promise<Place | null> {
-  return null;
+  const matches = await matchPlaces(db, address, near);
+  const place = matches.find(match => match.isExact)?.place;
+  return place && VENUE_PRECISIONS.includes(place.precision) ? place : null;
 }

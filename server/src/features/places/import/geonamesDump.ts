@@ -1,0 +1,74 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
+import sql from 'sql-template-tag';
+import {
+  parseCountryCode,
+  parsePoint,
+  parseRequiredText,
+  SkippedRowError,
+  type FileFormat,
+} from './fileFormat.ts';
+import { saveAreas } from './saveAreas.ts';
+import { savePlaces, type PlaceRecord } from './savePlaces.ts';
+
+const COLUMN_COUNT = 19;
+const COLUMNS = {
+  id: 0,
+  name: 1,
+  asciiName: 2,
+  aliases: 3,
+  lat: 4,
+  lng: 5,
+  featureClass: 6,
+  featureCode: 7,
+  country: 8,
+  region: 10,
+  population: 14,
+  timezone: 17,
+};
+const MAX_ALIAS_LENGTH = 80;
+
+// Historical, abandoned and destroyed places.
+const DEFUNCT_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW'];
+
+function parseRow(cells: string[]): PlaceRecord {
+  const getCell = (column: keyof typeof COLUMNS): string => cells[COLUMNS[column]] ?? '';
+  if (cells.length < COLUMN_COUNT) throw new SkippedRowError(`fewer than ${COLUMN_COUNT} columns`);
+  if (getCell('featureClass') !== 'P' || DEFUNCT_FEATURE_CODES.includes(getCell('featureCode'))) {
+    throw new SkippedRowError('not a populated place');
+  }
+  if (!/^\d{1,12}$/.test(getCell('id'))) throw new SkippedRowError('id is not an integer');
+  if (!/^\d{0,9}$/.test(getCell('population'))) {
+    throw new SkippedRowError('population is not an integer of at most 9 digits');
+  }
+
+  const point = parsePoint(getCell('lat'), getCell('lng'));
+  const countryCode = parseCountryCode(getCell('country'));
+  const aliases = [getCell('asciiName'), ...getCell('aliases').split(',')];
+  return {
+    ...point,
+    id: getCell('id'),
+    kind: getCell('featureCode') === 'PPLX' ? 'neighbourhood' : 'town',
+    name: parseRequiredText('name', getCell('name')),
+    aliases: aliases.filter(alias => alias.length <= MAX_ALIAS_LENGTH),
+    countryCode,
+    regionCode: `${countryCode}.${getCell('region')}`,
+    population: Number(getCell('population')),
+    timezone: getCell('timezone') || lookUpTimeZone(point.lat, point.lng),
+  };
+}
+
+export function detectGeonamesDump(line: string): FileFormat<PlaceRecord> | null {
+  if (!/^\s*\d+\s*\t/.test(line) || line.split('\t').length < COLUMN_COUNT) return null;
+  return {
+    name: 'GeoNames dump',
+    delimiter: '\t',
+    hasHeader: false,
+    hasQuoting: false,
+    parseRow,
+    saveRows: savePlaces,
+    async finishImport(db) {
+      await saveAreas(db);
+      await db.query(sql`ANALYZE places, place_names`);
+    },
+  };
+}
