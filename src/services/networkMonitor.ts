@@ -62,6 +62,8 @@ export function createNetworkMonitor(
     getState: store.getState,
     subscribe: store.subscribe,
     start() {
+      // The first connectivity event can arrive after the first request has failed.
+      hasConnection = true;
       const unsubscribe = connectivity.addListener(handleConnectivityChange);
       return () => {
         unsubscribe();
