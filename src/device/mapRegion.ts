@@ -1,19 +1,14 @@
 import type { GeoBounds, GeoPoint } from '@unfurl/contract';
 import type { BoundingBox, LatLng, Region } from 'react-native-maps';
+import { getBoundsCenter, getLongitudeSpan, wrapLongitude } from '../utils/geoBounds';
 
-function wrapLongitude(longitude: number): number {
-  if (longitude > 180) return longitude - 360;
-  if (longitude < -180) return longitude + 360;
-  return longitude;
-}
-
-export function toRegion({ north, south, east, west }: GeoBounds): Region {
-  const longitudeDelta = east >= west ? east - west : east - west + 360;
+export function toRegion(bounds: GeoBounds): Region {
+  const center = getBoundsCenter(bounds);
   return {
-    latitude: (north + south) / 2,
-    longitude: wrapLongitude(west + longitudeDelta / 2),
-    latitudeDelta: north - south,
-    longitudeDelta,
+    latitude: center.lat,
+    longitude: center.lng,
+    latitudeDelta: bounds.north - bounds.south,
+    longitudeDelta: getLongitudeSpan(bounds),
   };
 }
 
