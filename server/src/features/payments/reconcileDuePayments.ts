@@ -5,7 +5,7 @@ import { reconcilePayment } from './reconcilePayment.ts';
 
 // These pace a mass refund below the provider's rate limit. The next sweep continues it.
 const BATCH_SIZE = 4;
-export const MAX_PAYMENTS_PER_RUN = 200;
+const MAX_PAYMENTS_PER_RUN = 200;
 
 // A slow provider must not occupy the job workers that also send pushes and mail.
 const RUN_TIMEOUT_MS = 40_000;
