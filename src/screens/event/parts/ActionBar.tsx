@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Row } from '../../../components/common';
+import { CancelReservationDialog } from '../../../components/payments/CancelReservationDialog';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import type { EventPartProps } from './eventPartProps';
+import { MainActionButton } from './MainActionButton';
+import { PriceLabel } from './PriceLabel';
+
+export function ActionBar(props: EventPartProps): ReactElement {
+  const { event, state } = props;
+  const isOffline = useIsOffline();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  function renderCancelButton(label: string): ReactElement {
+    return (
+      <Button
+        label={label}
+        variant="dangerText"
+        compact
+        disabled={isOffline}
+        onPress={() => setIsDialogVisible(true)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Row gap="lg">
+        <View style={styles.summary}>
+          {state === 'cancellable' ? (
+            renderCancelButton('Cancel booking')
+          ) : (
+            <PriceLabel {...props} />
+          )}
+        </View>
+        <MainActionButton {...props} />
+      </Row>
+      {state === 'held' && renderCancelButton('Release my place')}
+      {event.myBooking && (
+        <CancelReservationDialog
+          booking={event.myBooking}
+          visible={isDialogVisible}
+          onClose={() => setIsDialogVisible(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { minWidth: '36%', maxWidth: '55%' } });

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Section, Stack, Text } from '../../../components/common';
+import { BookingCard } from './BookingCard';
+import { CancellationPolicy } from './CancellationPolicy';
+import { EventFacts } from './EventFacts';
+import { EventHeading } from './EventHeading';
+import { EventNotices } from './EventNotices';
+import type { EventPartProps } from './eventPartProps';
+import { SeriesDates } from './SeriesDates';
+import { VenueSection } from './VenueSection';
+
+export function EventContent(props: EventPartProps): ReactElement {
+  const { event, state, now } = props;
+  const booking = state === 'cancellable' || state === 'booked' ? event.myBooking : null;
+
+  return (
+    <>
+      <Stack gap="lg">
+        <EventHeading event={event} />
+        <EventNotices {...props} />
+        <EventFacts {...props} />
+        {booking && <BookingCard event={event} booking={booking} now={now} />}
+      </Stack>
+      {event.description !== '' && (
+        <Section title="About" gap="sm">
+          <Text selectable>{event.description}</Text>
+        </Section>
+      )}
+      {event.seriesId !== null && (
+        <SeriesDates seriesId={event.seriesId} currentEventId={event.id} now={now} />
+      )}
+      {state !== 'cancelled' && (
+        <VenueSection event={event} showsAttendButton={!booking && state !== 'ended'} />
+      )}
+      {state === 'reserve' && <CancellationPolicy event={event} now={now} />}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { listContentStyle, Skeleton, SkeletonGroup, Stack } from '../../../components/common';
+import { PersonPlaceholder } from '../../../components/teachers/PersonRow';
+import { COVER_HEIGHT } from './CoverScrollView';
+import { TOOLBAR_HEIGHT } from './EventToolbar';
+
+export function EventSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Stack gap="lg" style={listContentStyle}>
+        <Skeleton height={COVER_HEIGHT - TOOLBAR_HEIGHT} radius="card" />
+        <Skeleton width="35%" height={20} />
+        <Skeleton width="80%" height={28} />
+        <PersonPlaceholder />
+        <PersonPlaceholder />
+        <PersonPlaceholder />
+      </Stack>
+    </SkeletonGroup>
+  );
+}
