@@ -3,7 +3,7 @@ import type { Infrastructure } from '../context.ts';
 import { CHANGE_CHANNEL, type Change } from './changePublisher.ts';
 
 const MIN_RECONNECT_DELAY_MS = 100;
-const MAX_RECONNECT_DELAY_MS = 5000;
+const MAX_RECONNECT_DELAY_MS = 2000;
 const PROBE_INTERVAL_MS = 15_000;
 const TIMEOUT_MS = 5000;
 
@@ -20,7 +20,13 @@ export async function startChangeListener(
 ): Promise<() => Promise<void>> {
   let client: pg.Client;
   let isStopped = false;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  // The next probe while connected; otherwise the next attempt to connect.
+  let timer: NodeJS.Timeout | undefined;
+
+  function restartTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    if (!isStopped) timer = setTimeout(callback, delayMs);
+  }
 
   function logFailure(err: unknown): void {
     logger.warn({ err }, 'change listener failed');
@@ -34,22 +40,28 @@ export async function startChangeListener(
     }
   }
 
+  /** Repeating LISTEN is harmless, and reveals a peer that vanished without closing. */
+  async function sendListen(): Promise<void> {
+    await client.query(`LISTEN ${CHANGE_CHANNEL}`);
+    restartTimer(() => void sendListen().catch(() => client.end()), PROBE_INTERVAL_MS);
+  }
+
   async function connectClient(): Promise<void> {
     client = new pg.Client({
       connectionString: settings.databaseUrl,
+      application_name: 'unfurl-change-listener',
       connectionTimeoutMillis: TIMEOUT_MS,
       query_timeout: TIMEOUT_MS,
     });
     client.on('error', logFailure);
     client.on('notification', handleNotification);
     await client.connect();
-    await client.query(`LISTEN ${CHANGE_CHANNEL}`);
+    await sendListen();
     client.once('end', () => scheduleReconnect(MIN_RECONNECT_DELAY_MS));
   }
 
   function scheduleReconnect(delayMs: number): void {
-    if (isStopped) return;
-    reconnectTimer = setTimeout(() => {
+    restartTimer(() => {
       connectClient().then(onReconnect, (error: unknown) => {
         logFailure(error);
         void client.end();
@@ -58,19 +70,10 @@ export async function startChangeListener(
     }, delayMs);
   }
 
-  /** A connection that only listens would never notice that its peer has vanished. */
-  function probeConnection(): void {
-    const probedClient = client;
-    probedClient.query('SELECT').catch(() => probedClient.end());
-  }
-
   await connectClient();
-  const probeTimer = setInterval(probeConnection, PROBE_INTERVAL_MS);
-
   return async () => {
     isStopped = true;
-    clearTimeout(reconnectTimer);
-    clearInterval(probeTimer);
+    clearTimeout(timer);
     await client.end();
   };
 }
