@@ -45,3 +45,17 @@ export async function createPaidScenario(server: TestServer, eventFields = {}) {
   const event = await createEvent(teacher, { priceMinor: 2400, ...eventFields });
   return { teacher, event, student: await createUser(server) };
 }
+
+/** Books, pays and cancels, with the provider's refund in `refundStatus`. */
+export async function createProviderRefund(
+  student: TestUser,
+  event: { id: string },
+  refundStatus: 'pending' | 'failed',
+) {
+  const { payments, runJobs } = student.server;
+  const booking = await reservePaidSeat(student, event);
+  await payments.setFaults({ refundStatus });
+  await getBody(student.delete(`/bookings/${booking.id}`));
+  await runJobs();
+  await payments.setFaults({});
+}

@@ -11,6 +11,7 @@ export function storeBooking(queryClient: QueryClient, booking: Booking): void {
     myBooking: booking,
   }));
   void queryClient.invalidateQueries({ queryKey: [...queryKeys.event, booking.eventId] });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.feed });
   // The offline cache must hold the change even if Schedule is not opened.
   void queryClient.invalidateQueries({ queryKey: queryKeys.schedule, refetchType: 'all' });
 }

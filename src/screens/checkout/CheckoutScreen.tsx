@@ -2,7 +2,7 @@ import { isLiveHold } from '@unfurl/contract';
 import { useEffect, type ReactElement } from 'react';
 import { Page, TopBar } from '../../components/common';
 import { OfflineBar, QueryView } from '../../components/data';
-import { useEvent } from '../../hooks/data/useEvent';
+import { useWatchedEvent } from '../../hooks/data/useWatchedEvent';
 import { useNow } from '../../hooks/useNow';
 import type { StackScreenProps } from '../../types/routes';
 import { BookingTerms } from './parts/BookingTerms';
@@ -13,7 +13,7 @@ import { ReserveFooter } from './parts/ReserveFooter';
 
 export function CheckoutScreen({ navigation, route }: StackScreenProps<'Checkout'>): ReactElement {
   const { eventId } = route.params;
-  const eventQuery = useEvent(eventId);
+  const eventQuery = useWatchedEvent(eventId);
   const now = useNow();
   const booking = eventQuery.data?.myBooking;
   const isConfirmed = booking?.status === 'confirmed';

@@ -2,6 +2,7 @@ import { formatMoney, type YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { Button, Entrance, FactRow, Page, TopBar } from '../../components/common';
 import { QueryView } from '../../components/data';
+import { NotificationPrompt } from '../../components/notifications/NotificationPrompt';
 import { useEvent } from '../../hooks/data/useEvent';
 import { useNow } from '../../hooks/useNow';
 import type { StackScreenProps } from '../../types/routes';
@@ -30,6 +31,7 @@ function Confirmation({ event }: { event: YogaEvent }): ReactElement {
           )}
         </EventSummary>
       </Entrance>
+      <NotificationPrompt />
       <Entrance index={5}>
         <NextSteps event={event} booking={booking} now={now} />
       </Entrance>

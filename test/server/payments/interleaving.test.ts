@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { beforeAll, expect, test } from 'vitest';
+import { createPaymentReconciler } from '../../../server/src/features/payments/paymentReconciler.ts';
 import { sweepPayments } from '../../../server/src/features/payments/sweepPayments.ts';
 import { auditBookings, auditInvariants } from '../../support/auditBookings.ts';
 import { createEvent, createTeacher, createUser } from '../../support/factories.ts';
@@ -21,6 +22,11 @@ beforeAll(async () => {
   await activatePayouts(teacher);
   students = await Promise.all(Array.from({ length: STUDENT_COUNT }, () => createUser(server)));
 });
+
+/** Each sweep has its own reconciler, as it would in a separate process. */
+function runSweep() {
+  return sweepPayments(server.context, createPaymentReconciler(server.context));
+}
 
 /** Each action changes the server and the model alike. */
 const ACTIONS = {
@@ -59,7 +65,7 @@ const ACTIONS = {
   async runSweep(model, { failure }) {
     await ACTIONS.advanceClock(model, { minutes: 1 });
     if (failure) await server.payments.failNextCall(failure);
-    await sweepPayments(server.context);
+    await runSweep();
     for (const hold of model.listHolds()) model.settleBooking(hold);
   },
 };
@@ -132,7 +138,7 @@ async function finishRun(model) {
   await server.payments.setFaults({});
   for (const booking of model.bookings) await server.payments.finishRefund(booking, 'succeeded');
   server.clock.advanceBy({ hours: 1 });
-  await sweepPayments(server.context);
+  await runSweep();
   for (const refund of (await getBody(teacher.get('/me/refunds'))).items) {
     expect(refund.status).toBe('failed');
     await getBody(teacher.post(`/refunds/${refund.id}/retry`));

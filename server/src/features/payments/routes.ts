@@ -8,15 +8,16 @@ import { connectPayouts } from './connectPayouts.ts';
 import { listOwedRefunds } from './listOwedRefunds.ts';
 import { listTakings } from './listTakings.ts';
 import { translateProviderError } from './paymentContext.ts';
+import { createPaymentReconciler } from './paymentReconciler.ts';
 import { getPayoutAccount } from './payoutAccount.ts';
 import { receiveWebhook } from './providerNotices.ts';
-import { reconcileDuePayments } from './reconcileDuePayments.ts';
 import { recordRepayment, retryRefund, waiveRefund } from './refundActions.ts';
 import { RETURN_PAGE_ROUTES } from './returnPages.ts';
 import { reconcilePaymentsJob } from './reversePayments.ts';
 import { sweepPayments } from './sweepPayments.ts';
 
 export function createPaymentsFeature(context: ServerContext): Feature {
+  const reconciler = createPaymentReconciler(context);
   return {
     routes: [
       defineRoute('GET /me/payouts', ({ userId }) => getPayoutAccount(context, userId)),
@@ -47,8 +48,8 @@ export function createPaymentsFeature(context: ServerContext): Feature {
       ...RETURN_PAGE_ROUTES,
     ],
     jobs: [
-      handleJob(reconcilePaymentsJob, () => reconcileDuePayments(context)),
-      definePeriodicJob('sweep_payments', EVERY_MINUTE, () => sweepPayments(context)),
+      handleJob(reconcilePaymentsJob, reconciler),
+      definePeriodicJob('sweep_payments', EVERY_MINUTE, () => sweepPayments(context, reconciler)),
     ],
   };
 }

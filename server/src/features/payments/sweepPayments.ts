@@ -2,9 +2,8 @@ import { subMinutes } from 'date-fns/subMinutes';
 import sql from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
 import { lockEvents } from '../../db/locks.ts';
-import type { PaymentContext } from './paymentContext.ts';
+import type { PaymentReconciler } from './paymentReconciler.ts';
 import { getPaymentState, updatePayment } from './paymentState.ts';
-import { reconcileDuePayments } from './reconcileDuePayments.ts';
 import { setRefundStatus } from './refundStatus.ts';
 
 const REFUND_DELAY_MINUTES = 30;
@@ -35,8 +34,11 @@ async function markDelayedRefunds(context: Infrastructure): Promise<void> {
 }
 
 /** Finds all unfinished payment work in the tables, so it needs no queued job to have survived. */
-export async function sweepPayments(context: PaymentContext): Promise<void> {
+export async function sweepPayments(
+  context: Infrastructure,
+  reconcileDuePayments: PaymentReconciler,
+): Promise<void> {
   await expireHolds(context);
-  await reconcileDuePayments(context);
+  await reconcileDuePayments();
   await markDelayedRefunds(context);
 }

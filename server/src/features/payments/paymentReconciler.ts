@@ -7,8 +7,8 @@ import { reconcilePayment } from './reconcilePayment.ts';
 const BATCH_SIZE = 4;
 const MAX_PAYMENTS_PER_RUN = 200;
 
-// A slow provider must not occupy the job workers that also send pushes and mail.
-const RUN_TIMEOUT_MS = 40_000;
+// A graceful shutdown waits for the run to end.
+const RUN_TIMEOUT_MS = 20_000;
 
 /**
  * Claiming schedules the next check in advance, so an error and a crash are retried alike: at each
@@ -31,8 +31,7 @@ function claimDuePayments({ db, clock }: Infrastructure): Promise<{ id: string }
     FROM due WHERE payments.id = due.id RETURNING payments.id`);
 }
 
-export async function reconcileDuePayments(context: PaymentContext): Promise<void> {
-  if (!context.paymentProvider) return;
+async function reconcileDuePayments(context: PaymentContext): Promise<void> {
   const timeout = AbortSignal.timeout(RUN_TIMEOUT_MS);
 
   for (let count = 0; count < MAX_PAYMENTS_PER_RUN && !timeout.aborted; count += BATCH_SIZE) {
@@ -46,4 +45,23 @@ export async function reconcileDuePayments(context: PaymentContext): Promise<voi
       ),
     );
   }
+}
+
+export type PaymentReconciler = () => Promise<void>;
+
+/**
+ * Allows one run at a time, which also claims the payments that become due meanwhile. A slow
+ * provider therefore occupies one job worker, and the others keep sending pushes.
+ */
+export function createPaymentReconciler(context: PaymentContext): PaymentReconciler {
+  let isRunning = false;
+  return async () => {
+    if (isRunning || !context.paymentProvider) return;
+    isRunning = true;
+    try {
+      await reconcileDuePayments(context);
+    } finally {
+      isRunning = false;
+    }
+  };
 }
