@@ -10,10 +10,12 @@ const STYLE_OPTIONS = YOGA_STYLES.map(value => ({
 }));
 
 interface StyleChipsProps {
+  /** The group's accessible name. */
+  label?: string;
   values: readonly YogaStyle[];
   onChange: (values: YogaStyle[]) => void;
 }
 
-export function StyleChips(props: StyleChipsProps): ReactElement {
-  return <MultiChipGroup label="Styles" options={STYLE_OPTIONS} {...props} />;
+export function StyleChips({ label = 'Styles', ...props }: StyleChipsProps): ReactElement {
+  return <MultiChipGroup label={label} options={STYLE_OPTIONS} {...props} />;
 }

@@ -16,5 +16,7 @@ export const queryKeys = {
   payouts: ['payouts'],
   places: ['places'],
   blocks: ['blocks'],
+  deletionBlockers: ['deletionBlockers'],
+  savedTeacherProfile: ['savedTeacherProfile'],
   preferences: ['preferences'],
 } as const;

@@ -27,8 +27,8 @@ const DEFAULT_COVER = html`<svg
 >
   <circle cx="216" cy="78" r="52" fill="#F5B94F" opacity=".2" />
   <circle cx="216" cy="78" r="32" fill="#F5B94F" />
-  <path d="M0 104Q60 56 140 96T320 88V180H0Z" opacity=".3" />
-  <path d="M0 136Q80 140 170 116T320 124V180H0Z" opacity=".5" />
+  <path d="M0 104Q60 56 140 96T320 88V180H0Z" class="far-hills" />
+  <path d="M0 136Q80 140 170 116T320 124V180H0Z" class="near-hills" />
   <path d="M0 140Q70 116 160 148T320 152V180H0Z" />
 </svg>`;
 

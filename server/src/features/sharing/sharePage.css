@@ -1,9 +1,19 @@
-main {
+body > main {
   gap: 16px;
 }
 svg.cover {
   background: var(--wash);
   color: var(--brand);
+}
+.far-hills {
+  fill: color-mix(in srgb, var(--brand) 30%, var(--wash));
+}
+.near-hills {
+  fill: color-mix(in srgb, var(--brand) 62%, var(--wash));
+}
+a.button {
+  position: sticky;
+  bottom: 16px;
 }
 div.avatar {
   display: grid;
