@@ -1,5 +1,5 @@
 import type { YogaEvent } from '@unfurl/contract';
-import type { CalendarEntry } from '../types/device';
+import type { CalendarEntry, Device } from '../types/device';
 import { formatTeacherName } from './names';
 import { joinParts } from './text';
 
@@ -16,4 +16,12 @@ export function toCalendarEntry(event: YogaEvent): CalendarEntry {
     url: event.onlineUrl,
     notes: joinParts([teacherLine, joinLine, event.description], '\n\n'),
   };
+}
+
+/** Android has no handler for `webcal:`, so there the subscription is added on Google's website. */
+export function buildSubscribeUrl(calendarUrl: string, platform: Device['platform']): string {
+  const webcalUrl = calendarUrl.replace(/^https?:/, 'webcal:');
+  return platform === 'ios'
+    ? webcalUrl
+    : `https://calendar.google.com/calendar/render?cid=${encodeURIComponent(webcalUrl)}`;
 }

@@ -2,8 +2,13 @@ import type { YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { Card, FactRow, Section, Text } from '../../../components/common';
 import { AttendButton } from '../../../components/events/AttendButton';
+import { LocationMap } from '../../../components/maps/LocationMap';
 import { isAddressHidden } from '../../../utils/eventActions';
+import { formatEventLocation } from '../../../utils/eventLabels';
 import { joinParts } from '../../../utils/text';
+
+/** Wide enough that a pin at a rounded point does not suggest one street. */
+const AREA_RADIUS_KM = 3;
 
 interface VenueSectionProps {
   event: YogaEvent;
@@ -12,12 +17,21 @@ interface VenueSectionProps {
 
 /** The map and the address, or the link, as text that can be copied. */
 export function VenueSection({ event, showsAttendButton }: VenueSectionProps): ReactElement | null {
+  const { lat, lng } = event;
   const isOnline = event.mode === 'online';
   if (isOnline && !event.onlineUrl) return null;
 
   return (
     <Section title={isOnline ? 'Your link' : 'Getting there'}>
-      <Card>
+      <Card padding="md">
+        {lat !== null && lng !== null && (
+          <LocationMap
+            point={{ lat, lng }}
+            yogaStyle={event.styles[0]}
+            label={formatEventLocation(event)}
+            visibleRadiusKm={isAddressHidden(event) ? AREA_RADIUS_KM : undefined}
+          />
+        )}
         {isAddressHidden(event) ? (
           <FactRow
             icon="lock-outline"
