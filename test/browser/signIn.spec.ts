@@ -1,4 +1,5 @@
 import { createUser } from '../support/factories.ts';
+import { loadTestPlaces } from '../support/places.ts';
 import { signInByEmail as createSessionByEmail } from '../support/signIn.ts';
 import { expect, test } from './support/fixtures.ts';
 import { setAirplaneMode } from './support/phone.ts';
@@ -93,4 +94,18 @@ test('Onboarding requires a name', async ({ server, openApp }) => {
   await completeOnboarding(page, '  ');
 
   await expect(page.getByRole('alert')).toHaveText('Enter your name');
+});
+
+test('Onboarding saves a home area', async ({ server, openApp }) => {
+  await loadTestPlaces(server);
+  const page = await openApp(await createSessionByEmail(server, EMAIL));
+  await page.getByRole('button', { name: 'Home area' }).click();
+  await page.getByLabel('Town or neighbourhood').fill('potsd');
+  await page.getByText('Potsdam', { exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await completeOnboarding(page, 'Ana');
+
+  await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
+  const { user } = await createSessionByEmail(server, EMAIL);
+  expect(user).toMatchObject({ homeLat: 52.399, homeLng: 13.066 });
 });
