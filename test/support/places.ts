@@ -28,6 +28,8 @@ const TEST_PLACES = [
   'Mumbai|Bombay|19.073|72.883|PPLA|IN.16|13000000|Asia/Kolkata',
   'Lisbon|Lisboa|38.717|-9.133|PPLC|PT.14|520000|Europe/Lisbon',
   'Novara||45.447|8.621|PPLA2|IT.12|100000|Europe/Rome',
+  'Wa||10.06|-2.5|PPLA|GH.11|78000|Africa/Accra',
+  'Seattle||47.606|-122.332|PPLA2|US.WA|740000|America/Los_Angeles',
   'Ubud||-8.51|115.265|PPL|ID.02|75000|Asia/Makassar',
   'Wellington||-41.287|174.776|PPLC|NZ.G2|380000|Pacific/Auckland',
 ];

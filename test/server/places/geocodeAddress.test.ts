@@ -96,6 +96,7 @@ test.each([
   'Rue de Lisboa',
   'Jalan Pantai 1, Canggu, Bali',
   'Potsdam, Japan',
+  '1 Valley Road, Rollingbay, WA 98061',
 ])('"%s" is not geocoded, because any match would be a guess', async address => {
   expect(await geocodeText(address)).toBeNull();
 });

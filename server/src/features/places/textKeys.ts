@@ -5,26 +5,34 @@ import { NAME_ABBREVIATIONS, STREET_ABBREVIATIONS } from './abbreviations.ts';
 /** Returns the folded words of one of the texts that were passed to `foldTexts`. */
 export type WordLookup = (text: string) => string[];
 
+// A word ends before a digit that follows three letters, which splits "torstr5" but not "sw1a".
+const WORD_PATTERN = /[a-z]{3,}(?=\d)|[\p{L}\p{M}\p{N}]+/gu;
+
 function splitWords(foldedText: string): string[] {
-  const spacedText = foldedText.replaceAll("'", '').replace(/(?<=\p{L}{3})(?=\d)/gu, ' ');
-  return spacedText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return foldedText.replaceAll("'", '').match(WORD_PATTERN) ?? [];
 }
 
 /** Folds case, accents and punctuation. Imports and queries both go through this function. */
 export async function foldTexts(db: Queryable, texts: string[]): Promise<WordLookup> {
-  const distinctTexts = [...new Set(texts)];
+  const indexes = new Map<string, number>();
+  for (const text of texts) {
+    if (!indexes.has(text)) indexes.set(text, indexes.size);
+  }
   const { foldedTexts } = await db.queryOne<{ foldedTexts: string[] }>(sql`
-    SELECT coalesce(json_agg(fold_search_text(text) ORDER BY index), '[]') AS "foldedTexts"
-    FROM unnest(${distinctTexts}::text[]) WITH ORDINALITY AS input(text, index)`);
-  const foldedByText = new Map(distinctTexts.map((text, index) => [text, foldedTexts[index]]));
-  return text => splitWords(foldedByText.get(text) ?? '');
+    SELECT to_json(ARRAY(
+      SELECT fold_search_text(text)
+      FROM json_array_elements_text(${JSON.stringify([...indexes.keys()])})
+        WITH ORDINALITY AS input(text, index)
+      ORDER BY index
+    )) AS "foldedTexts"`);
+  return text => splitWords(foldedTexts[indexes.get(text) ?? -1] ?? '');
 }
 
 /** Returns the name's key and, where it differs, its abbreviated key: `saintpaul` and `stpaul`. */
 export function listNameKeys(words: string[]): string[] {
   const key = words.join('');
-  const abbreviatedKey = words.map(word => NAME_ABBREVIATIONS.get(word) ?? word).join('');
-  return key === abbreviatedKey ? [key] : [key, abbreviatedKey];
+  if (!words.some(word => NAME_ABBREVIATIONS.has(word))) return [key];
+  return [...new Set([key, words.map(word => NAME_ABBREVIATIONS.get(word) ?? word).join('')])];
 }
 
 /** Returns one key for "Müllerstraße", "Mueller Str." and "mullerstr". */

@@ -30,30 +30,37 @@ const MAX_ALIAS_LENGTH = 80;
 // Historical, abandoned and destroyed places.
 const DEFUNCT_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW'];
 
+function getCell(cells: string[], column: keyof typeof COLUMNS): string {
+  return cells[COLUMNS[column]] ?? '';
+}
+
 function parseRow(cells: string[]): PlaceRecord {
-  const getCell = (column: keyof typeof COLUMNS): string => cells[COLUMNS[column]] ?? '';
   if (cells.length < COLUMN_COUNT) throw new SkippedRowError(`fewer than ${COLUMN_COUNT} columns`);
-  if (getCell('featureClass') !== 'P' || DEFUNCT_FEATURE_CODES.includes(getCell('featureCode'))) {
+  if (
+    getCell(cells, 'featureClass') !== 'P' ||
+    DEFUNCT_FEATURE_CODES.includes(getCell(cells, 'featureCode'))
+  ) {
     throw new SkippedRowError('not a populated place');
   }
-  if (!/^\d{1,12}$/.test(getCell('id'))) throw new SkippedRowError('id is not an integer');
-  if (!/^\d{0,9}$/.test(getCell('population'))) {
+  if (!/^\d{1,12}$/.test(getCell(cells, 'id'))) throw new SkippedRowError('id is not an integer');
+  if (!/^\d{0,9}$/.test(getCell(cells, 'population'))) {
     throw new SkippedRowError('population is not an integer of at most 9 digits');
   }
 
-  const point = parsePoint(getCell('lat'), getCell('lng'));
-  const countryCode = parseCountryCode(getCell('country'));
-  const aliases = [getCell('asciiName'), ...getCell('aliases').split(',')];
+  const { lat, lng } = parsePoint(getCell(cells, 'lat'), getCell(cells, 'lng'));
+  const countryCode = parseCountryCode(getCell(cells, 'country'));
+  const aliases = [getCell(cells, 'asciiName'), ...getCell(cells, 'aliases').split(',')];
   return {
-    ...point,
-    id: getCell('id'),
-    kind: getCell('featureCode') === 'PPLX' ? 'neighbourhood' : 'town',
-    name: parseRequiredText('name', getCell('name')),
+    id: getCell(cells, 'id'),
+    kind: getCell(cells, 'featureCode') === 'PPLX' ? 'neighbourhood' : 'town',
+    name: parseRequiredText('name', getCell(cells, 'name')),
     aliases: aliases.filter(alias => alias.length <= MAX_ALIAS_LENGTH),
     countryCode,
-    regionCode: `${countryCode}.${getCell('region')}`,
-    population: Number(getCell('population')),
-    timezone: getCell('timezone') || lookUpTimeZone(point.lat, point.lng),
+    regionCode: `${countryCode}.${getCell(cells, 'region')}`,
+    lat,
+    lng,
+    population: Number(getCell(cells, 'population')),
+    timezone: getCell(cells, 'timezone') || lookUpTimeZone(lat, lng),
   };
 }
 

@@ -11,6 +11,7 @@ import { saveAddresses, type AddressRecord } from './saveAddresses.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const REQUIRED_COLUMNS = ['LON', 'LAT', 'NUMBER', 'STREET'];
+const AREA_COLUMNS = ['CITY', 'DISTRICT', 'REGION'];
 
 /** Spreadsheets and data frames can write the integer 22 as 22.0. */
 function removeZeroFraction(text: string): string {
@@ -18,18 +19,19 @@ function removeZeroFraction(text: string): string {
 }
 
 function parseRow(header: string[], cells: string[]): AddressRecord {
-  const getCell = (column: string): string => cells[header.indexOf(column)] ?? '';
-  const getText = (column: string): string => parseOptionalText(column, getCell(column));
   if (cells.slice(header.length).some(cell => cell !== '')) {
     throw new SkippedRowError('more columns than the header');
   }
+  const row = new Map(header.map((column, index) => [column, cells[index]]));
+  const { lat, lng } = parsePoint(row.get('LAT'), row.get('LON'));
   return {
-    ...parsePoint(getCell('LAT'), getCell('LON')),
-    number: removeZeroFraction(parseRequiredText('NUMBER', getCell('NUMBER'))),
-    street: parseRequiredText('STREET', getCell('STREET')),
-    city: getText('CITY'),
-    postcode: removeZeroFraction(getText('POSTCODE')),
-    area: ['CITY', 'DISTRICT', 'REGION'].map(getText).join(' '),
+    lat,
+    lng,
+    number: removeZeroFraction(parseRequiredText('NUMBER', row.get('NUMBER'))),
+    street: parseRequiredText('STREET', row.get('STREET')),
+    city: parseOptionalText('CITY', row.get('CITY')),
+    postcode: removeZeroFraction(parseOptionalText('POSTCODE', row.get('POSTCODE'))),
+    area: AREA_COLUMNS.map(column => parseOptionalText(column, row.get(column))).join(' '),
   };
 }
 

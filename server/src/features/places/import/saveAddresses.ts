@@ -21,12 +21,12 @@ export async function saveAddresses(db: Queryable, records: AddressRecord[]): Pr
   );
   const rows = deduplicateBy(
     records.map(record => ({
-      ...record,
-      area: getWords(record.area),
+      area_words: getWords(record.area),
       name_key: toStreetKey(getWords(record.street)),
       postcode_key: getWords(record.postcode).join(''),
       number_key: toHouseNumberKey(getWords(record.number)),
       cell: `${Math.floor(record.lat * 10)}/${Math.floor(record.lng * 10)}`,
+      ...record,
     })),
     row => [row.name_key, row.postcode_key, row.city, row.cell, row.number_key].join('\t'),
   );
@@ -35,11 +35,12 @@ export async function saveAddresses(db: Queryable, records: AddressRecord[]): Pr
     WITH input AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS input(
         name_key text, postcode_key text, city text, cell text, street text, postcode text,
-        area text[], number_key text, number text, lat double precision, lng double precision)
+        area_words text[], number_key text, number text,
+        lat double precision, lng double precision)
     ), street AS (
       INSERT INTO streets (name_key, postcode_key, city, cell, name, postcode, area_words, lat, lng)
       SELECT DISTINCT ON (name_key, postcode_key, city, cell)
-        name_key, postcode_key, city, cell, street, postcode, area, lat, lng
+        name_key, postcode_key, city, cell, street, postcode, area_words, lat, lng
       FROM input
       ON CONFLICT (name_key, postcode_key, city, cell) DO UPDATE
         SET name = excluded.name, area_words = excluded.area_words

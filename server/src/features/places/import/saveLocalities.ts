@@ -40,7 +40,7 @@ export async function saveLocalities(db: Queryable, localities: Locality[]): Pro
     db,
     localities.map(locality => locality.name),
   );
-  const rows = localities.map(locality => ({ ...locality, key: getWords(locality.name).join('') }));
+  const rows = localities.map(locality => ({ key: getWords(locality.name).join(''), ...locality }));
 
   const newLocalities = await db.query<NewLocality>(sql`
     SELECT input.name, input.key, input."countryCode", input.lat, input.lng,

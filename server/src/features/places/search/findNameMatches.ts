@@ -10,6 +10,7 @@ const NEARBY_RADIUS_KM = 50;
 
 // A shorter prefix matches too many names to rank, so it searches only major and nearby places.
 const MIN_FULL_SEARCH_BYTES = 4;
+const MIN_QUALIFIER_PREFIX_BYTES = 3;
 
 /** Looks up every span as a whole name, and each span that ends the query as a prefix too. */
 export async function findNameMatches(
@@ -18,12 +19,17 @@ export async function findNameMatches(
   near: GeoPoint | null,
 ): Promise<NameMatch[]> {
   const lookups = listSpans(tokens).flatMap(span =>
-    listNameKeys(getSpanWords(tokens, span)).map(key => ({
-      ...span,
-      key,
-      upper_bound: span.end === tokens.length ? getPrefixUpperBound(key) : null,
-      is_full_search: span.start === 0 && Buffer.byteLength(key) >= MIN_FULL_SEARCH_BYTES,
-    })),
+    listNameKeys(getSpanWords(tokens, span)).map(key => {
+      const byteCount = Buffer.byteLength(key);
+      const isPrefix =
+        span.end === tokens.length && (span.start === 0 || byteCount >= MIN_QUALIFIER_PREFIX_BYTES);
+      return {
+        ...span,
+        key,
+        upper_bound: isPrefix ? getPrefixUpperBound(key) : null,
+        is_full_search: span.start === 0 && byteCount >= MIN_FULL_SEARCH_BYTES,
+      };
+    }),
   );
   const nearbyPrefixMatches = near
     ? sql`UNION ALL (

@@ -1,12 +1,13 @@
 import type { GeoPoint } from '@unfurl/contract';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../../db/database.ts';
-import { findNearestSettlement } from '../findNearestTown.ts';
-import { isSettlement, toPlace } from '../placeRows.ts';
+import { findNearestSettlement, findNearestTown } from '../findNearestTown.ts';
+import { toPlace } from '../placeRows.ts';
 import { formatPostalTown } from './addressLabels.ts';
-import { computeProximityBonus, isInArea } from './rankNames.ts';
+import { isInArea } from './areas.ts';
+import { computeProximityBonus } from './rankNames.ts';
 import { getSpanWords, listSpans } from './tokens.ts';
-import type { PlaceMatch, RankedName, Token } from './types.ts';
+import type { PlaceMatch, Interpretation, Token } from './types.ts';
 
 interface PostcodeRow extends GeoPoint {
   code: string;
@@ -41,7 +42,7 @@ function findPostcodes(db: Queryable, tokens: Token[]): Promise<PostcodeRow[]> {
 export async function matchPostcodes(
   db: Queryable,
   tokens: Token[],
-  areas: RankedName[],
+  areas: Interpretation[],
   near: GeoPoint | null,
 ): Promise<PlaceMatch[]> {
   if (!tokens.some(token => token.isNumeric)) return [];
@@ -54,10 +55,10 @@ export async function matchPostcodes(
     const settlement = await findNearestSettlement(db, point, countryCode);
     if (!settlement) continue;
     const row = { ...settlement, ...point };
-    const area = areas.find(candidate => isInArea(row, candidate.row))?.row;
-    if (areas.length > 0 ? !area : !endsQuery) continue;
+    const isPostcode = areas.length > 0 ? areas.some(area => isInArea(row, area.row)) : endsQuery;
+    if (!isPostcode) continue;
 
-    const townName = placeName ?? (area && isSettlement(area) ? area : settlement).name;
+    const townName = placeName ?? ((await findNearestTown(db, point)) ?? settlement).name;
     const name = formatPostalTown(countryCode, code, townName);
     const place = { ...toPlace(row), name, precision: 'postcode' } as const;
     matches.push({ place, kind: 'postcode', isExact: true });

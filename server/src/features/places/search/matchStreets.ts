@@ -4,9 +4,9 @@ import { findNearestSettlement } from '../findNearestTown.ts';
 import { toPlace, type PlaceRow } from '../placeRows.ts';
 import { formatPostalTown, formatStreetLine } from './addressLabels.ts';
 import { findStreets, type StreetRow } from './findStreets.ts';
-import { isInArea } from './rankNames.ts';
+import { isInArea } from './areas.ts';
 import { isOverlapping, isSegmentBoundary } from './tokens.ts';
-import type { PlaceMatch, RankedName, Token } from './types.ts';
+import type { PlaceMatch, Interpretation, Token } from './types.ts';
 
 const MAX_CANDIDATE_COUNT = 20;
 
@@ -14,7 +14,7 @@ const MAX_CANDIDATE_COUNT = 20;
 const MAX_POSTCODE_DISTANCE_KM = 3;
 
 export interface StreetContext {
-  areas: RankedName[];
+  areas: Interpretation[];
   postcodeCentre: GeoPoint | null;
   near: GeoPoint | null;
 }
@@ -39,8 +39,10 @@ function isInTypedArea(
   tokens: Token[],
   context: StreetContext,
 ): boolean {
+  if (street.hasTypedPostcode) return true;
+
   const { postcodeCentre } = context;
-  const hasOtherPostcode = street.postcode !== '' && !street.hasTypedPostcode;
+  const hasOtherPostcode = street.postcode !== '';
   if (
     hasOtherPostcode &&
     postcodeCentre &&
@@ -53,7 +55,6 @@ function isInTypedArea(
   if (areas.some(area => isInArea(row, area.row))) return true;
 
   const laterTokens = tokens.slice(street.end).filter(token => !token.isNumeric);
-  if (areas.length === 0 && street.hasTypedPostcode) return true;
   if (laterTokens.length === 0) return areas.length === 0;
   return laterTokens.every(({ word }) =>
     street.areaWords.some(areaWord => areaWord.startsWith(word)),
@@ -61,7 +62,7 @@ function isInTypedArea(
 }
 
 /** False for Grünstraße in "Neue Grünstraße", where the adjacent word may belong to the name. */
-function hasClearBounds(street: StreetRow, tokens: Token[], areas: RankedName[]): boolean {
+function hasClearBounds(street: StreetRow, tokens: Token[], areas: Interpretation[]): boolean {
   function isExplained(index: number): boolean {
     const token = tokens[index];
     if (!token || token.isNumeric || street.areaWords.includes(token.word)) return true;

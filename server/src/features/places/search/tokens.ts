@@ -3,7 +3,7 @@ import { foldTexts } from '../textKeys.ts';
 import type { Span, Token } from './types.ts';
 
 // A longer query loses its first words, because an address ends with its town.
-const MAX_TOKEN_COUNT = 24;
+const MAX_TOKEN_COUNT = 20;
 const MAX_SPAN_LENGTH = 8;
 
 const DIGIT_PATTERN = /\d/;

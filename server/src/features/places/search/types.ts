@@ -24,12 +24,11 @@ export interface NameMatch extends Span {
 }
 
 /** A NameMatch read as the subject of the query, with the other words as its qualifiers. */
-export interface RankedName extends NameMatch {
+export interface Interpretation extends NameMatch {
   /** Words that are neither the name, a qualifier nor a number. */
   unmatchedCount: number;
   /** An unmatched word follows the name with no comma between them. */
   isPartOfPhrase: boolean;
-  score: number;
   isExact: boolean;
 }
 
