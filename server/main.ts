@@ -9,6 +9,7 @@ import { startServer } from './src/server.ts';
 import { readSettings } from './src/settings.ts';
 
 await runMain(async () => {
+  const shutdownSignal = waitForShutdownSignal();
   const settings = readSettings(process.env);
   const infrastructure = createInfrastructure(settings, systemClock);
   const stopServer = await startServer({
@@ -18,6 +19,6 @@ await runMain(async () => {
     paymentProvider: createStripeProvider(process.env),
     identityProviders: createIdentityProviders(process.env),
   });
-  await waitForShutdownSignal();
+  await shutdownSignal;
   await stopServer();
 });

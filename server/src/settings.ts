@@ -15,6 +15,7 @@ export interface ServerSettings {
   trustProxyHops: number;
   logLevel: string;
   loadGazetteer: boolean;
+  maxConcurrentRequests: number;
   requestsPerMinute: number;
   signInsPerIpHour: number;
   termsUrl: string | null;
@@ -53,6 +54,7 @@ const environmentSchema = yup.object({
   TRUST_PROXY_HOPS: createIntegerSetting(0, 10).default(0),
   LOG_LEVEL: yup.string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   LOAD_GAZETTEER: yup.boolean().typeError('${path} must be true or false').default(true),
+  MAX_CONCURRENT_REQUESTS: createIntegerSetting(1, 1e6).default(2500),
   REQUESTS_PER_MINUTE: createIntegerSetting(1, 1e9).default(1200),
   SIGN_INS_PER_IP_HOUR: createIntegerSetting(1, 1e9).default(300),
   TERMS_URL: createUrlSetting('https'),
@@ -88,6 +90,7 @@ export function readSettings(environment: Environment): ServerSettings {
     trustProxyHops: values.TRUST_PROXY_HOPS,
     logLevel: values.LOG_LEVEL,
     loadGazetteer: values.LOAD_GAZETTEER,
+    maxConcurrentRequests: values.MAX_CONCURRENT_REQUESTS,
     requestsPerMinute: values.REQUESTS_PER_MINUTE,
     signInsPerIpHour: values.SIGN_INS_PER_IP_HOUR,
     termsUrl: values.TERMS_URL ?? null,

@@ -27,11 +27,12 @@ async function isHealthy(url: string) {
 export async function startServerProcess(
   environment: Environment,
   entryArguments = ['dev/serverMain.ts', '--no-samples'],
+  workingDirectory = PROJECT_DIRECTORY,
 ) {
   const port = environment.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, ['--import', 'tsx', ...entryArguments], {
-    cwd: PROJECT_DIRECTORY,
+    cwd: workingDirectory,
     env: { ...process.env, LOAD_GAZETTEER: 'false', ...environment, PORT: port },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
