@@ -22,7 +22,7 @@ export function SeriesDates({
   if (otherEvents.length === 0) return null;
 
   return (
-    <Section title="Other dates" subtitle="This runs every week. Each date is booked separately.">
+    <Section title="Other dates" subtitle="Each week is booked separately.">
       <Rail gap="sm">
         {otherEvents.map(event => (
           <Card
