@@ -95,8 +95,10 @@ async function deliverMail<Source>(
   try {
     await context.mailer.send(composeMail({ to: user.email, ...body }));
   } catch (err) {
-    if (!(err instanceof RecipientRejectedError)) throw err;
-    context.logger.warn({ err, userId }, 'mail recipient rejected');
+    context.logger.warn({ err, userId }, 'sending mail failed');
+    if (err instanceof RecipientRejectedError) return;
+    // The job table keeps the error's message, and an SMTP reply can quote the recipient.
+    throw new Error('Sending mail failed', { cause: err });
   }
 }
 
