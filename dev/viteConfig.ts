@@ -2,6 +2,7 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import path from 'node:path';
 import type { InlineConfig, Plugin } from 'vite';
+import { createMapPlugin } from './map/mapPlugin.ts';
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
@@ -45,7 +46,7 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
     root: path.join(PROJECT_DIRECTORY, 'dev/browser'),
     cacheDir: path.join(PROJECT_DIRECTORY, 'build/vite'),
     logLevel: 'error',
-    plugins: [createWorkletsPlugin(), react()],
+    plugins: [createWorkletsPlugin(), react(), createMapPlugin()],
     define: {
       global: 'globalThis',
       __DEV__: JSON.stringify(mode === 'development'),
