@@ -20,7 +20,11 @@ export function getBoundsCenter(bounds: GeoBounds): GeoPoint {
   };
 }
 
-function createBounds(center: GeoPoint, latitudeSpan: number, longitudeSpan: number): GeoBounds {
+export function createBounds(
+  center: GeoPoint,
+  latitudeSpan: number,
+  longitudeSpan: number,
+): GeoBounds {
   const clampLatitude = (lat: number): number =>
     Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
   const coversAllLongitudes = longitudeSpan >= 360;
@@ -36,13 +40,4 @@ function createBounds(center: GeoPoint, latitudeSpan: number, longitudeSpan: num
 export function createBoundsAround(center: GeoPoint, radiusKm: number): GeoBounds {
   const latitudeSpan = (2 * radiusKm) / KM_PER_DEGREE;
   return createBounds(center, latitudeSpan, latitudeSpan / Math.cos(toRadians(center.lat)));
-}
-
-/** Multiplies the width and height of `bounds` by `factor` and keeps its centre. */
-export function scaleBounds(bounds: GeoBounds, factor: number): GeoBounds {
-  return createBounds(
-    getBoundsCenter(bounds),
-    (bounds.north - bounds.south) * factor,
-    getLongitudeSpan(bounds) * factor,
-  );
 }
