@@ -5,12 +5,14 @@ import type { YogaEvent } from './events.ts';
 import { createBooleanField, createEnumField, createTextField } from './fields.ts';
 import { latitudeField, longitudeField, type GeoPoint } from './geo.ts';
 import { pageQuerySchema } from './paging.ts';
+import { placeQuerySchema, type Place } from './places.ts';
 import type { PersonSummary } from './users.ts';
 
 /** The response of `GET /studio`. */
 export interface StudioSummary {
   nextEvent: YogaEvent | null;
   followerCount: number;
+  messageCount: number;
   upcomingEventCount: number;
   upcomingBookingCount: number;
 }
@@ -41,6 +43,14 @@ export interface Venue
   extends
     GeoPoint,
     Pick<YogaEvent, 'venueName' | 'address' | 'addressPrivate' | 'timezone' | 'currency'> {}
+
+/** The query of `GET /studio/address-match`. */
+export const addressMatchQuerySchema = placeQuerySchema.pick(['q']);
+
+/** Where an event is placed when it is saved with this address and no `lat` and `lng`. */
+export interface AddressMatch {
+  place: Place | null;
+}
 
 /** The query of `GET /studio/venue-defaults`. */
 export const venueDefaultsQuerySchema = yup.object({

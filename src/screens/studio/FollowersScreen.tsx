@@ -1,6 +1,70 @@
+import type { Follower } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { Page, TopBar } from '../../components/common';
+import { Card, EmptyView, Page, TopBar } from '../../components/common';
+import { OfflineBar, PagedListView } from '../../components/data';
+import { SafetyMenu } from '../../components/safety/SafetyMenu';
+import { ShareButton } from '../../components/sharing/ShareButton';
+import { PersonRow, PersonRowSkeleton } from '../../components/teachers/PersonRow';
+import { useFollowers, useStudioSummary } from '../../hooks/data/useStudio';
+import { useNow } from '../../hooks/useNow';
+import { useCurrentUser } from '../../hooks/useSession';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { formatDate, toCalendarDate } from '../../utils/calendarDates';
+import { formatPersonName } from '../../utils/names';
+import { formatCount } from '../../utils/numbers';
+import { joinParts } from '../../utils/text';
+
+function FollowerCard({ follower, now }: { follower: Follower; now: Date }): ReactElement {
+  const navigation = useStackNavigation();
+  const name = formatPersonName(follower);
+  const followDate = formatDate(toCalendarDate(new Date(follower.followedAt)), now);
+  const openProfile = (): void => navigation.navigate('Teacher', { teacherId: follower.id });
+  return (
+    <Card padding="md">
+      <PersonRow
+        name={name}
+        photoUrl={follower.photoUrl}
+        subtitle={joinParts([follower.isTeacher && 'Teacher', `Since ${followDate}`])}
+        onPress={follower.isTeacher ? openProfile : undefined}
+        trailing={<SafetyMenu key={follower.id} person={follower} label={`Options for ${name}`} />}
+      />
+    </Card>
+  );
+}
 
 export function FollowersScreen(): ReactElement {
-  return <Page header={<TopBar title="Followers" />}>{null}</Page>;
+  const user = useCurrentUser();
+  const now = useNow();
+  const query = useFollowers();
+  const { data: summary } = useStudioSummary();
+  return (
+    <Page
+      scroll={false}
+      header={
+        <>
+          <TopBar
+            title="Followers"
+            subtitle={summary && formatCount(summary.followerCount, 'person', 'people')}
+            actions={<ShareButton collection="teachers" id={user.id} title={user.displayName} />}
+          />
+          <OfflineBar updatedAt={query.dataUpdatedAt} />
+        </>
+      }
+    >
+      <PagedListView
+        query={query}
+        data={query.data}
+        keyExtractor={follower => follower.id}
+        renderItem={({ item }) => <FollowerCard follower={item} now={now} />}
+        skeleton={<PersonRowSkeleton />}
+        empty={
+          <EmptyView
+            icon="account-heart-outline"
+            title="No followers yet"
+            message="Share your profile with your students. Followers see your events and messages in their feed."
+          />
+        }
+      />
+    </Page>
+  );
 }

@@ -1,6 +1,62 @@
+import type { YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { Page, TopBar } from '../../components/common';
+import { Button, Page, TopBar } from '../../components/common';
+import { OfflineBar, QueryView, useRefreshControl } from '../../components/data';
+import { EventCardSkeleton } from '../../components/events/EventCard';
+import { ShareButton } from '../../components/sharing/ShareButton';
+import { useEvent } from '../../hooks/data/useEvent';
+import { useNow } from '../../hooks/useNow';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { StackScreenProps } from '../../types/routes';
+import { isEventEditable } from '../../utils/eventEdits';
+import { EventActionList } from './parts/EventActionList';
+import { OwnEventSummary } from './parts/OwnEventSummary';
 
-export function ManageEventScreen(): ReactElement {
-  return <Page header={<TopBar title="Manage event" />}>{null}</Page>;
+function MainAction({ event, now }: { event: YogaEvent; now: Date }): ReactElement {
+  const navigation = useStackNavigation();
+  return isEventEditable(event, now) ? (
+    <Button
+      label={event.status === 'draft' ? 'Edit and publish' : 'Edit event'}
+      icon="pencil-outline"
+      onPress={() => navigation.navigate('EventEditor', { eventId: event.id })}
+    />
+  ) : (
+    <Button
+      label="Run it again"
+      icon="content-copy"
+      onPress={() => navigation.navigate('EventEditor', { duplicateOfId: event.id })}
+    />
+  );
+}
+
+export function ManageEventScreen({ route }: StackScreenProps<'ManageEvent'>): ReactElement {
+  const query = useEvent(route.params.eventId);
+  const refreshControl = useRefreshControl(query.refetch);
+  const now = useNow();
+  const shareButton = query.data?.status === 'published' && (
+    <ShareButton collection="events" id={query.data.id} title={query.data.title} />
+  );
+
+  return (
+    <Page
+      gap="lg"
+      refreshControl={refreshControl}
+      header={
+        <>
+          <TopBar title="Manage event" actions={shareButton} />
+          <OfflineBar updatedAt={query.dataUpdatedAt} />
+        </>
+      }
+      footer={query.data && <MainAction event={query.data} now={now} />}
+    >
+      <QueryView query={query} skeleton={<EventCardSkeleton count={1} />}>
+        {event => (
+          <>
+            <OwnEventSummary event={event} now={now} />
+            <EventActionList event={event} now={now} />
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
 }

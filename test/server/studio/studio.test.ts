@@ -32,6 +32,7 @@ test('the summary has the next event and the counts', async () => {
     followerCount: 1,
     upcomingEventCount: 2,
     upcomingBookingCount: 1,
+    messageCount: 0,
   });
 });
 

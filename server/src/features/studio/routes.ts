@@ -1,10 +1,12 @@
 import {
+  addressMatchQuerySchema,
   checkInSchema,
   pageQuerySchema,
   registrationsQuerySchema,
   seriesScopeSchema,
   studioEventsQuerySchema,
   venueDefaultsQuerySchema,
+  type AddressMatch,
 } from '@unfurl/contract';
 import type { ServerContext } from '../../context.ts';
 import type { Feature } from '../../feature.ts';
@@ -18,6 +20,7 @@ import {
 } from '../../http/route.ts';
 import { createViewer, type Viewer } from '../../views/viewer.ts';
 import { requireTeacher } from '../teachers/requireTeacher.ts';
+import { geocodeAddress } from '../places/geocodeAddress.ts';
 import { getVenueDefaults, listTimeZoneOptions, listVenues } from './editorOptions.ts';
 import { listFollowers } from './listFollowers.ts';
 import { getEventStats, listRegistrations, setCheckedIn } from './registrations.ts';
@@ -50,6 +53,14 @@ export function createStudioFeature(context: ServerContext): Feature {
         items: await listVenues(db, userId),
         nextCursor: null,
       })),
+      defineRoute(
+        'GET /studio/address-match',
+        async ({ request, userId }): Promise<AddressMatch> => {
+          const { primaryPoint } = await requireTeacher(db, userId);
+          const { q } = parseInput(addressMatchQuerySchema, request.query);
+          return { place: await geocodeAddress(db, q, primaryPoint) };
+        },
+      ),
       defineTeacherRoute('GET /studio/venue-defaults', (_viewer, { request }) =>
         getVenueDefaults(db, parseInput(venueDefaultsQuerySchema, request.query)),
       ),

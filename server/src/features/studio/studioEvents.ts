@@ -56,6 +56,7 @@ export function getStudioSummary(db: Queryable, viewer: Viewer): Promise<StudioS
     )
     SELECT ${selectEventJson(viewer, nextEventId)}::json AS "nextEvent",
       (SELECT follower_count FROM teacher_profiles WHERE user_id = ${viewer.userId}) AS "followerCount",
+      (SELECT count(*)::int FROM messages WHERE author_id = ${viewer.userId}) AS "messageCount",
       count(*)::int AS "upcomingEventCount",
       coalesce(sum(confirmed_count), 0)::int AS "upcomingBookingCount"
     FROM upcoming`);

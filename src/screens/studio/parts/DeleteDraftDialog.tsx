@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { ConfirmDialog, showToast } from '../../../components/common';
+import { useCancelEvent } from '../../../hooks/data/useEventMutations';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { getErrorMessage } from '../../../services/requestError';
+import type { EventDialogProps } from './eventDialogProps';
+
+export function DeleteDraftDialog({ event, visible, onClose }: EventDialogProps): ReactElement {
+  const navigation = useStackNavigation();
+  const deletion = useCancelEvent(event.id);
+
+  function handleSuccess(): void {
+    onClose();
+    showToast('Draft deleted');
+    navigation.goBack();
+  }
+
+  return (
+    <ConfirmDialog
+      visible={visible}
+      icon="trash-can-outline"
+      title="Delete this draft?"
+      message={
+        event.seriesId
+          ? 'All its weekly dates go with it. This cannot be undone.'
+          : 'This cannot be undone.'
+      }
+      confirmLabel="Delete draft"
+      cancelLabel="Keep it"
+      destructive
+      busy={deletion.isPending}
+      error={deletion.error && getErrorMessage(deletion.error)}
+      onConfirm={() =>
+        deletion.mutate({ scope: 'following', note: null }, { onSuccess: handleSuccess })
+      }
+      onCancel={onClose}
+    />
+  );
+}
