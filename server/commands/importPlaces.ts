@@ -1,7 +1,11 @@
 import { resolve } from 'node:path';
 import { createDatabase, type Queryable } from '../src/db/database.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
-import { ensureGazetteer, isGazetteerLoaded } from '../src/features/places/gazetteer.ts';
+import {
+  disableStatementTimeout,
+  ensureGazetteer,
+  isGazetteerLoaded,
+} from '../src/features/places/gazetteer.ts';
 import { ImportError } from '../src/features/places/import/fileFormat.ts';
 import { importFile, type ImportReport } from '../src/features/places/import/importFile.ts';
 import { createProgressReporter } from '../src/features/places/import/progress.ts';
@@ -56,6 +60,7 @@ await runMain(async () => {
   const logger = createLogger('warn');
   await migrateDatabase(databaseUrl, logger);
   const db = createDatabase({ databaseUrl, databasePoolSize: 1, publicUrl: '' }, logger);
+  await disableStatementTimeout(db);
   // Imported rows take their region, country and time zone from the gazetteer.
   if (!(await isGazetteerLoaded(db))) {
     console.log('Loading the gazetteer first');

@@ -60,8 +60,10 @@ CREATE TABLE streets (
   UNIQUE (name_key, postcode_key, city, cell)
 );
 
+-- There is no foreign key: its check would be planned while streets is small, and would then scan
+-- that table for each row of a large import.
 CREATE TABLE addresses (
-  street_id bigint NOT NULL REFERENCES streets ON DELETE CASCADE,
+  street_id bigint NOT NULL,
   lat double precision NOT NULL,
   lng double precision NOT NULL,
   number_key text COLLATE "C" NOT NULL,

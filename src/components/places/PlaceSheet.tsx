@@ -5,9 +5,9 @@ import { usePlaceSearch } from '../../hooks/data/usePlaceSearch';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRecentPlaces } from '../../hooks/useRecentPlaces';
 import { spacing } from '../../theme';
-import { Banner, OptionRow, SearchField, Section, Sheet, Stack } from '../common';
+import { Banner, SearchField, Sheet, Stack } from '../common';
 import { DevicePlaceButton } from './DevicePlaceButton';
-import { PlaceOptions } from './PlaceOptions';
+import { PlaceShortcuts } from './PlaceShortcuts';
 import { PlaceSuggestions } from './PlaceSuggestions';
 
 export interface PlacePickerProps {
@@ -51,33 +51,14 @@ function PlacePicker({
         onSelect={onChange}
         onFailure={() => inputRef.current?.focus()}
       />
-      {clearLabel ? (
-        <OptionRow
-          icon="earth"
-          label={clearLabel}
-          selected={value === null}
-          onPress={() => onChange(null)}
-        />
-      ) : null}
-      {recentPlaces.length > 0 && (
-        <Section
-          title="Recent"
-          gap="sm"
-          action={{
-            label: 'Clear',
-            'aria-label': 'Clear recent places',
-            onPress: clearRecentPlaces,
-          }}
-        >
-          <PlaceOptions
-            label="Recent places"
-            icon="history"
-            places={recentPlaces}
-            value={value}
-            onSelect={selectPlace}
-          />
-        </Section>
-      )}
+      <PlaceShortcuts
+        value={value}
+        clearLabel={clearLabel}
+        recentPlaces={recentPlaces}
+        onChange={onChange}
+        onSelectRecent={selectPlace}
+        onClearRecent={clearRecentPlaces}
+      />
     </>
   );
 

@@ -19,7 +19,7 @@ const CANGGU_LINE = buildDumpLine('Canggu||-8.65|115.13|PPL|ID.02|0|', 2000);
 const server = setUpTestServer();
 beforeAll(() => loadTestPlaces(server));
 beforeEach(async () => {
-  await server.db.query(sql`DELETE FROM streets`);
+  await server.db.query(sql`TRUNCATE streets, addresses`);
 });
 
 function listAddresses() {
@@ -104,6 +104,12 @@ test('a postal file makes its place names searchable', async () => {
   await importContent(server, SHOREDITCH_LINE);
   const place = await geocodeAddress(server.db, 'Shoreditch, London', null);
   expect(place).toMatchObject({ name: 'Shoreditch', region: 'England', timezone: 'Europe/London' });
+});
+
+test('a postal file that a spreadsheet saved as CSV loads', async () => {
+  const cells = SHOREDITCH_LINE.replace('E1', 'N1').replaceAll('.', ',').split('\t');
+  await importContent(server, cells.map(cell => `"${cell}"`).join(';'));
+  expect(await geocodeAddress(server.db, 'N1', null)).toMatchObject({ lat: 51.525, lng: -0.077 });
 });
 
 test('a postal place inside a city does not become a town', async () => {

@@ -17,6 +17,11 @@ export async function markGazetteerLoaded(db: Queryable): Promise<void> {
   await db.query(sql`INSERT INTO gazetteer_status VALUES (true) ON CONFLICT DO NOTHING`);
 }
 
+/** An import aggregates and analyses whole tables, which can take longer than any request may. */
+export async function disableStatementTimeout(connection: Queryable): Promise<void> {
+  await connection.query(sql`SET statement_timeout = 0`);
+}
+
 async function tryLock(connection: Queryable): Promise<boolean> {
   const { isAcquired } = await connection.queryOne<{ isAcquired: boolean }>(
     sql`SELECT pg_try_advisory_lock(${LOCK_KEY}) AS "isAcquired"`,
@@ -52,6 +57,7 @@ export function startGazetteerLoad({ settings, logger }: Infrastructure): () => 
   async function loadWithRetries(): Promise<void> {
     while (!signal.aborted) {
       try {
+        await disableStatementTimeout(connection);
         return await ensureGazetteer(connection, { signal, onProgress });
       } catch (err) {
         if (signal.aborted) return;

@@ -1,4 +1,4 @@
-// Small enough that a batch neither blocks the event loop nor approaches the statement timeout.
+// Small enough that a batch does not noticeably block the event loop of a serving process.
 const BATCH_SIZE = 1000;
 
 export async function* splitIntoBatches<Item>(items: AsyncIterable<Item>): AsyncGenerator<Item[]> {

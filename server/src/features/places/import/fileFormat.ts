@@ -13,9 +13,7 @@ export class SkippedRowError extends Error {}
 
 export interface FileFormat<Row> {
   name: string;
-  delimiter: string;
   hasHeader: boolean;
-  hasQuoting: boolean;
   /** Throws a SkippedRowError for a row that cannot be used. */
   parseRow(cells: string[]): Row;
   saveRows(db: Queryable, rows: Row[]): Promise<void>;
@@ -24,7 +22,8 @@ export interface FileFormat<Row> {
 }
 
 function parseDegrees(text: string, label: string, limit: number): number {
-  const degrees = /^[+-]?\d*[.,]?\d+(e-?\d+)?$/i.test(text) ? Number(text.replace(',', '.')) : NaN;
+  const decimal = text.replace(',', '.').replace('−', '-');
+  const degrees = /^[+-]?\d*\.?\d+(e[+-]?\d+)?$/i.test(decimal) ? Number(decimal) : NaN;
   if (Math.abs(degrees) <= limit) return degrees;
   throw new SkippedRowError(`${label} is not a number from -${limit} to ${limit}`);
 }
@@ -45,6 +44,11 @@ export function parseOptionalText(label: string, text = ''): string {
 export function parseRequiredText(label: string, text = ''): string {
   if (text === '') throw new SkippedRowError(`${label} is empty`);
   return parseOptionalText(label, text);
+}
+
+/** Spreadsheets and data frames can write the integer 22 as 22.0. */
+export function removeZeroFraction(text: string): string {
+  return text.replace(/^(\d+)[.,]0{1,2}$/, '$1');
 }
 
 export function parseCountryCode(text = ''): TCountryCode {

@@ -25,6 +25,7 @@ const COLUMNS = {
   population: 14,
   timezone: 17,
 };
+const ID_PATTERN = /^\d{1,12}$/;
 const MAX_ALIAS_LENGTH = 80;
 
 // Historical, abandoned and destroyed places.
@@ -42,7 +43,7 @@ function parseRow(cells: string[]): PlaceRecord {
   ) {
     throw new SkippedRowError('not a populated place');
   }
-  if (!/^\d{1,12}$/.test(getCell(cells, 'id'))) throw new SkippedRowError('id is not an integer');
+  if (!ID_PATTERN.test(getCell(cells, 'id'))) throw new SkippedRowError('id is not an integer');
   if (!/^\d{0,9}$/.test(getCell(cells, 'population'))) {
     throw new SkippedRowError('population is not an integer of at most 9 digits');
   }
@@ -64,13 +65,11 @@ function parseRow(cells: string[]): PlaceRecord {
   };
 }
 
-export function detectGeonamesDump(line: string): FileFormat<PlaceRecord> | null {
-  if (!/^\s*\d+\s*\t/.test(line) || line.split('\t').length < COLUMN_COUNT) return null;
+export function detectGeonamesDump(cells: string[]): FileFormat<PlaceRecord> | null {
+  if (cells.length < COLUMN_COUNT || !ID_PATTERN.test(getCell(cells, 'id'))) return null;
   return {
     name: 'GeoNames dump',
-    delimiter: '\t',
     hasHeader: false,
-    hasQuoting: false,
     parseRow,
     saveRows: savePlaces,
     async finishImport(db) {

@@ -2,7 +2,13 @@ import sql from 'sql-template-tag';
 import type { Queryable } from '../../../db/database.ts';
 import { foldTexts } from '../textKeys.ts';
 import { deduplicateBy } from './batches.ts';
-import { parseCountryCode, parsePoint, parseRequiredText, type FileFormat } from './fileFormat.ts';
+import {
+  parseCountryCode,
+  parsePoint,
+  parseRequiredText,
+  removeZeroFraction,
+  type FileFormat,
+} from './fileFormat.ts';
 import { saveLocalities, type Locality } from './saveLocalities.ts';
 
 const COLUMNS = { country: 0, code: 1, name: 2, lat: 9, lng: 10 };
@@ -15,7 +21,7 @@ function parseRow(cells: string[]): PostcodeRecord {
   return {
     ...parsePoint(cells[COLUMNS.lat], cells[COLUMNS.lng]),
     countryCode: parseCountryCode(cells[COLUMNS.country]),
-    code: parseRequiredText('postcode', cells[COLUMNS.code]),
+    code: removeZeroFraction(parseRequiredText('postcode', cells[COLUMNS.code])),
     name: parseRequiredText('place name', cells[COLUMNS.name]),
     // Postal files and the gazetteer use different region codes.
     regionCode: null,
@@ -42,13 +48,11 @@ async function saveRows(db: Queryable, records: PostcodeRecord[]): Promise<void>
   await saveLocalities(db, records);
 }
 
-export function detectGeonamesPostal(line: string): FileFormat<PostcodeRecord> | null {
-  if (!/^\s*[A-Z]{2}\s*\t/i.test(line) || line.split('\t').length <= COLUMNS.lng) return null;
+export function detectGeonamesPostal(cells: string[]): FileFormat<PostcodeRecord> | null {
+  if (cells.length <= COLUMNS.lng || !/^[A-Z]{2}$/i.test(cells[COLUMNS.country] ?? '')) return null;
   return {
     name: 'GeoNames postal codes',
-    delimiter: '\t',
     hasHeader: false,
-    hasQuoting: false,
     parseRow,
     saveRows,
     finishImport: db => db.query(sql`ANALYZE postcodes`),

@@ -1,16 +1,13 @@
 import { isValidText } from '@unfurl/contract';
 import { CsvError, parse, type Info } from 'csv-parse';
-import { createReadStream, type ReadStream } from 'node:fs';
+import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import type { Queryable } from '../../../db/database.ts';
 import { splitIntoBatches } from './batches.ts';
-import { ImportError, SkippedRowError, type FileFormat } from './fileFormat.ts';
-import { detectGeonamesDump } from './geonamesDump.ts';
-import { detectGeonamesPostal } from './geonamesPostal.ts';
-import { detectOpenAddresses } from './openAddresses.ts';
+import { decodeText, detectLayout } from './detectLayout.ts';
+import { ImportError, SkippedRowError } from './fileFormat.ts';
 
-const DETECTION_BYTE_COUNT = 65_536;
 const MAX_ROW_LENGTH = 100_000;
 
 export interface ImportOptions {
@@ -24,37 +21,6 @@ export interface ImportReport {
   importedCount: number;
   /** Keyed by reason. */
   skippedRows: Map<string, { count: number; firstLine: number }>;
-}
-
-async function* decodeText(file: ReadStream): AsyncGenerator<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  try {
-    for await (const chunk of file) yield decoder.decode(chunk, { stream: true });
-  } catch (error) {
-    if (!(error instanceof TypeError)) throw error;
-    throw new ImportError('The file is not UTF-8 text. Unzip it, or save it as CSV in UTF-8.');
-  }
-}
-
-/** Returns the file's format and the number of its first data line, below any title or header. */
-async function detectFormat(
-  path: string,
-): Promise<{ format: FileFormat<unknown>; firstLine: number }> {
-  let head = '';
-  for await (const text of decodeText(createReadStream(path, { end: DETECTION_BYTE_COUNT }))) {
-    head += text;
-  }
-  if (head.trim() === '') throw new ImportError('The file is empty.');
-
-  for (const [index, line] of head.split(/\r\n?|\n/).entries()) {
-    const format =
-      detectOpenAddresses(line) ?? detectGeonamesDump(line) ?? detectGeonamesPostal(line);
-    if (format) return { format, firstLine: index + (format.hasHeader ? 2 : 1) };
-  }
-  throw new ImportError(
-    'Unknown format. Expected an OpenAddresses header with LON, LAT, NUMBER and STREET, ' +
-      'or a tab-separated GeoNames file with 19 (dump) or 12 (postal) columns.',
-  );
 }
 
 async function getFileSize(path: string): Promise<number> {
@@ -72,7 +38,7 @@ export async function importFile(
   { signal, onProgress }: ImportOptions = {},
 ): Promise<ImportReport> {
   const fileSize = await getFileSize(path);
-  const { format, firstLine } = await detectFormat(path);
+  const { format, parserOptions } = await detectLayout(path);
   const report: ImportReport = {
     formatName: format.name,
     importedCount: 0,
@@ -108,14 +74,11 @@ export async function importFile(
   }
 
   const parser = parse({
-    delimiter: format.delimiter,
+    ...parserOptions,
     record_delimiter: ['\r\n', '\n', '\r'],
-    quote: format.hasQuoting,
-    from_line: firstLine,
     info: true,
     max_record_size: MAX_ROW_LENGTH,
     relax_column_count: true,
-    relax_quotes: true,
     skip_records_with_empty_values: true,
   });
   try {

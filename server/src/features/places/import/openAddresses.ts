@@ -4,19 +4,14 @@ import {
   parseOptionalText,
   parsePoint,
   parseRequiredText,
+  removeZeroFraction,
   SkippedRowError,
   type FileFormat,
 } from './fileFormat.ts';
 import { saveAddresses, type AddressRecord } from './saveAddresses.ts';
 
-const DELIMITERS = [',', ';', '\t', '|'];
 const REQUIRED_COLUMNS = ['LON', 'LAT', 'NUMBER', 'STREET'];
 const AREA_COLUMNS = ['CITY', 'DISTRICT', 'REGION'];
-
-/** Spreadsheets and data frames can write the integer 22 as 22.0. */
-function removeZeroFraction(text: string): string {
-  return text.replace(/^(\d+)[.,]0{1,2}$/, '$1');
-}
 
 function parseRow(header: string[], cells: string[]): AddressRecord {
   if (cells.slice(header.length).some(cell => cell !== '')) {
@@ -36,23 +31,18 @@ function parseRow(header: string[], cells: string[]): AddressRecord {
 }
 
 /** Throws an ImportError for a header that has some of the required columns but not all. */
-export function detectOpenAddresses(line: string): FileFormat<AddressRecord> | null {
-  for (const delimiter of DELIMITERS) {
-    const header = line.split(delimiter).map(cell => cell.replaceAll('"', '').trim().toUpperCase());
-    const missingColumns = REQUIRED_COLUMNS.filter(column => !header.includes(column));
-    if (missingColumns.length > REQUIRED_COLUMNS.length / 2) continue;
-    if (missingColumns.length > 0) {
-      throw new ImportError(`The header has no ${missingColumns.join(' or ')} column.`);
-    }
-    return {
-      name: 'OpenAddresses CSV',
-      delimiter,
-      hasHeader: true,
-      hasQuoting: true,
-      parseRow: cells => parseRow(header, cells),
-      saveRows: saveAddresses,
-      finishImport: db => db.query(sql`ANALYZE streets, addresses`),
-    };
+export function detectOpenAddresses(headerCells: string[]): FileFormat<AddressRecord> | null {
+  const header = headerCells.map(cell => cell.toUpperCase());
+  const missingColumns = REQUIRED_COLUMNS.filter(column => !header.includes(column));
+  if (missingColumns.length > REQUIRED_COLUMNS.length / 2) return null;
+  if (missingColumns.length > 0) {
+    throw new ImportError(`The header has no ${missingColumns.join(' or ')} column.`);
   }
-  return null;
+  return {
+    name: 'OpenAddresses CSV',
+    hasHeader: true,
+    parseRow: cells => parseRow(header, cells),
+    saveRows: saveAddresses,
+    finishImport: db => db.query(sql`ANALYZE streets, addresses`),
+  };
 }
