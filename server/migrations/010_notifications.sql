@@ -47,12 +47,15 @@ CREATE TABLE push_deliveries (
 CREATE INDEX push_deliveries_push ON push_deliveries (push_id);
 
 -- A cancellation supersedes earlier pushes about the event. Its own push is created afterwards.
+-- The title of an event that is over changes only when it is redacted, which supersedes them too.
 CREATE FUNCTION delete_superseded_pushes() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   DELETE FROM pushes WHERE event_id = NEW.id;
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER delete_pushes AFTER UPDATE OF status ON events
-FOR EACH ROW WHEN (OLD.status <> 'cancelled' AND NEW.status = 'cancelled')
+CREATE TRIGGER delete_pushes AFTER UPDATE OF status, title ON events
+FOR EACH ROW WHEN (
+  CASE OLD.status WHEN 'published' THEN NEW.status = 'cancelled' ELSE OLD.title <> NEW.title END
+)
 EXECUTE FUNCTION delete_superseded_pushes();

@@ -1,6 +1,7 @@
 import { MAX_UNACKNOWLEDGED_PUSHES } from '@unfurl/contract';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
+import { removeEvent } from '../../../server/src/features/safety/removeContent.ts';
 import { createEvent, createTeacher, createUser } from '../../support/factories.ts';
 import { getBody } from '../../support/httpClient.ts';
 import { createFollower, messageFollowers } from '../../support/messages.ts';
@@ -131,6 +132,18 @@ test('the announcement of a cancelled event is not replayed', async () => {
   expect(await acknowledgeNextPushes(await connectUser(follower))).toMatchObject([
     { target: { messageId: message.id } },
   ]);
+});
+
+test('the announcement of an event that was removed after its end is not replayed', async () => {
+  const { teacher } = await createWaitingPush();
+  const event = await createEvent(teacher);
+  await server.runJobs();
+  server.clock.advanceBy({ days: 4 });
+  await server.runPeriodicJobs();
+  expect(await countWaitingPushes(teacher)).toBe(2);
+
+  await removeEvent(server.context, event.id, 'event');
+  expect(await countWaitingPushes(teacher)).toBe(1);
 });
 
 test("no stored push keeps a deleted teacher's event title", async () => {

@@ -18,7 +18,7 @@ export function describeRefund(refund: Refund): RefundText {
     case 'succeeded':
       return {
         heading: 'Refund sent',
-        sentence: `${amount} has been refunded. It can take 5 to 10 days to reach your card.`,
+        sentence: `${amount} has been refunded. It can take 5 to 10 working days to show on your card.`,
       };
     case 'delayed':
       return {
