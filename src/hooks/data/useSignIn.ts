@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { CodeChallenge, SessionRequest } from '@unfurl/contract';
 import { createSession, requestSignInCode } from '../../services/auth';
+import { linkIdentity } from '../../services/socialSignIn';
 import { useApi } from '../useApi';
 import { useAppServices } from '../useAppServices';
 import { useSession } from '../useSession';
@@ -20,10 +21,18 @@ export function useSendSignInCode(): UseMutationResult<SentCode, Error, string> 
   });
 }
 
-export function useSignInWithCode(): UseMutationResult<void, Error, SessionRequest> {
+/** With `linkToken`, signing in also links that social identity to the account. */
+export function useSignInWithCode(
+  linkToken?: string,
+): UseMutationResult<void, Error, SessionRequest> {
   const api = useApi();
   const { signIn } = useSession();
   return useMutation({
-    mutationFn: async (request: SessionRequest) => signIn(await createSession(api, request)),
+    async mutationFn(request: SessionRequest) {
+      const grant = linkToken
+        ? await linkIdentity(api, { ...request, linkToken })
+        : await createSession(api, request);
+      await signIn(grant);
+    },
   });
 }

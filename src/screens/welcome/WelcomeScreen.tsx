@@ -1,24 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Entrance, Page } from '../../components/common';
-import type { SentCode } from '../../hooks/data/useSignIn';
 import { createThemedStyles } from '../../theme';
 import { BrandHeader } from './parts/BrandHeader';
-import { CodeForm } from './parts/CodeForm';
-import { EmailForm } from './parts/EmailForm';
 import { LegalLinks } from './parts/LegalLinks';
+import { SignInSteps } from './parts/SignInSteps';
 import { useIsKeyboardVisible } from './parts/useIsKeyboardVisible';
 
 export function WelcomeScreen(): ReactElement {
   const styles = useStyles();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [sentCode, setSentCode] = useState<SentCode | null>(null);
-  const [previousEmail, setPreviousEmail] = useState('');
-
-  function handleCodeSent(code: SentCode): void {
-    setSentCode(code);
-    setPreviousEmail(code.email);
-  }
 
   return (
     <Page>
@@ -26,15 +17,7 @@ export function WelcomeScreen(): ReactElement {
         {/* On a small phone, only the card fits above the keyboard. */}
         {!isKeyboardVisible && <BrandHeader />}
         <View style={styles.card}>
-          {sentCode ? (
-            <CodeForm
-              sentCode={sentCode}
-              onCodeSent={handleCodeSent}
-              onChangeEmail={() => setSentCode(null)}
-            />
-          ) : (
-            <EmailForm initialEmail={previousEmail} onCodeSent={handleCodeSent} />
-          )}
+          <SignInSteps />
         </View>
         <LegalLinks />
       </Entrance>

@@ -21,13 +21,19 @@ const codeFormSchema = sessionRequestSchema.pick(['code']);
 
 interface CodeFormProps {
   sentCode: SentCode;
+  linkToken?: string;
   onCodeSent: (sentCode: SentCode) => void;
   onChangeEmail: () => void;
 }
 
-export function CodeForm({ sentCode, onCodeSent, onChangeEmail }: CodeFormProps): ReactElement {
+export function CodeForm({
+  sentCode,
+  linkToken,
+  onCodeSent,
+  onChangeEmail,
+}: CodeFormProps): ReactElement {
   const { challengeId, email, sentAt } = sentCode;
-  const signIn = useSignInWithCode();
+  const signIn = useSignInWithCode(linkToken);
   const sendCode = useSendSignInCode();
   const form = useForm({
     resolver: yupResolver(codeFormSchema),

@@ -7,11 +7,18 @@ import { useSendSignInCode, type SentCode } from '../../../hooks/data/useSignIn'
 import { setFormError } from './setFormError';
 
 interface EmailFormProps {
+  title: string;
+  message: string;
   initialEmail: string;
   onCodeSent: (sentCode: SentCode) => void;
 }
 
-export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactElement {
+export function EmailForm({
+  title,
+  message,
+  initialEmail,
+  onCodeSent,
+}: EmailFormProps): ReactElement {
   const sendCode = useSendSignInCode();
   const form = useForm({
     resolver: yupResolver(codeRequestSchema),
@@ -28,10 +35,10 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
     <Stack gap="gutter">
       <Stack gap="xs">
         <Text role="heading" variant="title">
-          Welcome
+          {title}
         </Text>
         <Text variant="detail" color="inkMuted">
-          Sign in or join with your e-mail. We’ll send you a code: no password needed.
+          {message}
         </Text>
       </Stack>
       <FormTextField
