@@ -38,9 +38,15 @@ export async function loadLandRings(): Promise<Ring[]> {
 
 /** Removes the vertices that cannot affect how `ring` is drawn within `margin` of `box`. */
 export function cullRing(ring: Ring, box: WorldBox, margin: number): Ring {
-  const outcodes = ring.map(point => computeOutcode(point, box, margin));
-  const getOutcode = (index: number): number => outcodes.at(index % ring.length) ?? 0;
-  return ring.filter(
-    (_, index) => (getOutcode(index - 1) & getOutcode(index) & getOutcode(index + 1)) === 0,
-  );
+  const keptPoints: Ring = [];
+  let keptOutcode = 0;
+  ring.forEach((point, index) => {
+    const nextPoint = ring[index + 1];
+    const outcode = computeOutcode(point, box, margin);
+    // Skipping `point` is safe when it and both of its neighbours are beyond the same edge.
+    if (nextPoint && keptOutcode & outcode & computeOutcode(nextPoint, box, margin)) return;
+    keptPoints.push(point);
+    keptOutcode = outcode;
+  });
+  return keptPoints;
 }

@@ -12,13 +12,12 @@ function createMapServer(): Express {
     (dataPromise ??= Promise.all([loadLandRings(), loadTowns()]));
   const server = express();
 
-  server.get('/tiles/:theme/:zoom/:column/:row', async ({ params }, response) => {
+  server.get('/tiles/:zoom/:column/:row', async ({ params }, response) => {
     const tile = {
-      theme: params.theme === 'dark' ? 'dark' : 'light',
       zoom: Number(params.zoom),
       column: Number(params.column),
       row: Number(params.row),
-    } as const;
+    };
     const svg = renderTile(tile, ...(await loadData()));
     response.type('svg').set('Cache-Control', 'max-age=3600').send(svg);
   });

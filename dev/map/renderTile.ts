@@ -10,13 +10,13 @@ const MAX_TOWNS_PER_TILE = 300;
 /** The coastline is generalised, so land is extended to keep waterfront venues on it. */
 const COAST_BUFFER_KM = 0.3;
 
-const COLORS = {
-  light: { water: '#CBE3EE', coast: '#B2D2E1', land: '#E9F1E3', town: '#F8F3EA', grid: '#616F85' },
-  dark: { water: '#0E1F2E', coast: '#24405A', land: '#1C2A2B', town: '#2C3440', grid: '#A0AEC0' },
-};
+const STYLE_SHEET = `
+  svg { --water: #C6E0EE; --coast: #A9CCDF; --land: #E4EFDC; --town: #F7F3EA; --grid: #616F85 }
+  @media (prefers-color-scheme: dark) {
+    svg { --water: #0C1B2A; --coast: #2B4863; --land: #1F2F2F; --town: #2E3643; --grid: #A0AEC0 }
+  }`;
 
 interface TileRequest {
-  theme: keyof typeof COLORS;
   zoom: number;
   column: number;
   row: number;
@@ -24,11 +24,10 @@ interface TileRequest {
 
 /** Draws water, land and built-up areas as SVG. At street zoom, a grid makes movement visible. */
 export function renderTile(
-  { theme, zoom, column, row }: TileRequest,
+  { zoom, column, row }: TileRequest,
   landRings: Ring[],
   towns: Town[],
 ): string {
-  const colors = COLORS[theme];
   const span = 2 ** -zoom;
   const scale = TILE_SIZE / span;
   const [left, top] = [column * span, row * span];
@@ -55,23 +54,24 @@ export function renderTile(
   const landStrokeWidth = 2 * coastBuffer * scale;
 
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${TILE_SIZE} ${TILE_SIZE}">
+    <style>${STYLE_SHEET}</style>
     <defs>
       <path id="land" d="${landPath}" fill-rule="evenodd" stroke-linejoin="round"/>
       <mask id="land-mask" maskUnits="userSpaceOnUse">
         <use href="#land" fill="white" stroke="white" stroke-width="${landStrokeWidth}"/>
       </mask>
       <radialGradient id="town">
-        <stop offset="0.5" stop-color="${colors.town}"/>
-        <stop offset="1" stop-color="${colors.town}" stop-opacity="0"/>
+        <stop offset="0.5" stop-color="var(--town)"/>
+        <stop offset="1" stop-color="var(--town)" stop-opacity="0"/>
       </radialGradient>
       <pattern id="grid" width="${GRID_CELL_SIZE}" height="${GRID_CELL_SIZE}" patternUnits="userSpaceOnUse">
-        <path d="M0 ${GRID_CELL_SIZE}V0H${GRID_CELL_SIZE}" fill="none" stroke="${colors.grid}" stroke-opacity="0.22"/>
+        <path d="M0 ${GRID_CELL_SIZE}V0H${GRID_CELL_SIZE}" fill="none" stroke="var(--grid)" stroke-opacity="0.22"/>
       </pattern>
     </defs>
-    <rect width="100%" height="100%" fill="${colors.water}"/>
-    <use href="#land" fill="none" stroke="${colors.coast}" stroke-width="${landStrokeWidth + 2}"/>
+    <rect width="100%" height="100%" fill="var(--water)"/>
+    <use href="#land" fill="none" stroke="var(--coast)" stroke-width="${landStrokeWidth + 2}"/>
     <g mask="url(#land-mask)">
-      <rect width="100%" height="100%" fill="${colors.land}"/>
+      <rect width="100%" height="100%" fill="var(--land)"/>
       <g fill="url(#town)">${townCircles.join('')}</g>
       ${zoom >= MIN_GRID_ZOOM ? '<rect width="100%" height="100%" fill="url(#grid)"/>' : ''}
     </g>

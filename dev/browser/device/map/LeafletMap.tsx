@@ -2,7 +2,6 @@ import type { GeoBounds } from '@unfurl/contract';
 import { control, map as createMap, tileLayer, type LeafletMouseEvent, type Map } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { useTheme } from '../../../../src/theme';
 import type { MapViewProps } from '../../../../src/types/deviceViews';
 import { getLongitudeSpan, wrapLongitude } from '../../../../src/utils/geoBounds';
 import { LeafletMarker } from './LeafletMarker';
@@ -22,27 +21,22 @@ function getVisibleBounds(map: Map): GeoBounds {
   };
 }
 
-/** Without a tile server, the preview server's tiles and town labels are shown. */
-function useBaseLayers(map: Map | null, tileUrlTemplate: string | null): void {
-  const theme = useTheme().isDark ? 'dark' : 'light';
-
-  useEffect(() => {
-    if (!map) return;
-    const layer = tileUrlTemplate
-      ? tileLayer(tileUrlTemplate)
-      : tileLayer(`/map/tiles/${theme}/{z}/{x}/{y}`, {
-          tileSize: 512,
-          zoomOffset: -1,
-          minNativeZoom: 1,
-        });
-    layer.addTo(map);
-    return () => void layer.remove();
-  }, [map, tileUrlTemplate, theme]);
-
-  useEffect(
-    () => (map && !tileUrlTemplate ? addTownLabels(map) : undefined),
-    [map, tileUrlTemplate],
-  );
+/** Without a tile server, it adds the preview server's tiles and labels. Returns the cleanup. */
+function addBaseLayers(map: Map, tileUrlTemplate: string | null): () => void {
+  const layer = tileUrlTemplate
+    ? tileLayer(tileUrlTemplate)
+    : tileLayer('/map/tiles/{z}/{x}/{y}', {
+        className: 'preview-tiles',
+        tileSize: 512,
+        zoomOffset: -1,
+        minNativeZoom: 1,
+      });
+  layer.addTo(map);
+  const removeLabels = tileUrlTemplate ? null : addTownLabels(map);
+  return () => {
+    layer.remove();
+    removeLabels?.();
+  };
 }
 
 export function LeafletMap({
@@ -121,7 +115,7 @@ export function LeafletMap({
     };
   }, [map, north, south, east, west]);
 
-  useBaseLayers(map, tileUrlTemplate);
+  useEffect(() => (map ? addBaseLayers(map, tileUrlTemplate) : undefined), [map, tileUrlTemplate]);
 
   return (
     <div

@@ -12,6 +12,13 @@
   pointer-events: none !important;
 }
 
+/* At a fractional zoom, tiles that do not overlap show a seam. */
+.map .leaflet-container .preview-tiles img {
+  width: 513px !important;
+  height: 513px !important;
+  mix-blend-mode: normal;
+}
+
 .map-marker > *,
 .map-label > * {
   position: absolute;

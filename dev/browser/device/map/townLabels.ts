@@ -4,6 +4,7 @@ import {
   divIcon,
   layerGroup,
   marker,
+  point,
   type Bounds,
   type LatLngLiteral,
   type Map,
@@ -14,7 +15,9 @@ import { formatDistance } from '../../../../src/utils/numbers';
 const MAX_LABEL_COUNT = 22;
 const MAJOR_LABEL_COUNT = 2;
 const CHARACTER_WIDTH = 8;
-const LABEL_MARGIN = 14;
+const LABEL_MARGIN = 12;
+const LABEL_OFFSET = 36;
+const MARKER_HALF_SIZE = point(20, 16);
 const MIN_SEARCH_WIDTH_METERS = 20_000;
 
 function createLabel(text: string, position: LatLngLiteral, isMajor: boolean): Marker {
@@ -25,30 +28,41 @@ function createLabel(text: string, position: LatLngLiteral, isMajor: boolean): M
   return marker(position, { icon, pane: 'overlayPane', interactive: false, keyboard: false });
 }
 
-/** Keeps each town whose label fits in the viewport without overlapping an earlier one. */
-function selectLabelledTowns(map: Map, towns: NamedPoint[]): NamedPoint[] {
+function listMarkerBoxes(map: Map): Bounds[] {
+  const origin = map.getContainer().getBoundingClientRect();
+  return [...map.getContainer().querySelectorAll('.map-marker')].map(element => {
+    const { x, y } = element.getBoundingClientRect();
+    const center = point(x - origin.x, y - origin.y);
+    return bounds(center.subtract(MARKER_HALF_SIZE), center.add(MARKER_HALF_SIZE));
+  });
+}
+
+/** Labels each town whose name fits in the viewport, clear of markers and of earlier labels. */
+function createTownLabels(map: Map, towns: NamedPoint[]): Marker[] {
   const viewport = bounds([0, 0], map.getSize());
-  const occupiedBoxes: Bounds[] = [];
-  const labelledTowns: NamedPoint[] = [];
+  const occupiedBoxes = listMarkerBoxes(map);
+  const isFree = (box: Bounds): boolean =>
+    viewport.contains(box) && !occupiedBoxes.some(other => other.overlaps(box));
+  const labels: Marker[] = [];
+
   for (const town of towns) {
-    const { x, y } = map.latLngToContainerPoint(town);
-    const halfWidth = (town.name.length * CHARACTER_WIDTH + LABEL_MARGIN) / 2;
-    const box = bounds([x - halfWidth, y - LABEL_MARGIN], [x + halfWidth, y + LABEL_MARGIN]);
-    if (!viewport.contains(box) || occupiedBoxes.some(other => other.intersects(box))) continue;
+    const isMajor = labels.length < MAJOR_LABEL_COUNT;
+    const halfSize = point((town.name.length * CHARACTER_WIDTH + LABEL_MARGIN) / 2, LABEL_MARGIN);
+    const box = (isMajor ? [0, LABEL_OFFSET, -LABEL_OFFSET] : [0])
+      .map(offset => map.latLngToContainerPoint(town).add([0, offset]))
+      .map(center => bounds(center.subtract(halfSize), center.add(halfSize)))
+      .find(isFree);
+    if (!box) continue;
     occupiedBoxes.push(box);
-    labelledTowns.push(town);
+    labels.push(createLabel(town.name, map.containerPointToLatLng(box.getCenter()), isMajor));
   }
-  return labelledTowns.slice(0, MAX_LABEL_COUNT);
+  return labels.slice(0, MAX_LABEL_COUNT);
 }
 
 /** A viewport with no town in it gets one label with the distance to the nearest. */
 function createLabels(map: Map, towns: NamedPoint[]): Marker[] {
-  const labelledTowns = selectLabelledTowns(map, towns);
-  if (labelledTowns.length > 0) {
-    return labelledTowns.map((town, index) =>
-      createLabel(town.name, town, index < MAJOR_LABEL_COUNT),
-    );
-  }
+  const townLabels = createTownLabels(map, towns);
+  if (townLabels.length > 0) return townLabels;
 
   const center = map.getCenter();
   const [nearest] = towns.toSorted(
@@ -56,38 +70,44 @@ function createLabels(map: Map, towns: NamedPoint[]): Marker[] {
   );
   if (!nearest) return [];
   const text = `${formatDistance(center.distanceTo(nearest) / 1000)} from ${nearest.name}`;
-  const position = map.containerPointToLatLng(
-    map
-      .getSize()
-      .divideBy(2)
-      .add([0, 3 * LABEL_MARGIN]),
-  );
+  const position = map.containerPointToLatLng(map.getSize().divideBy(2).add([0, LABEL_OFFSET]));
   return [createLabel(text, position, true)];
 }
 
-/** Labels the towns in view after every move, until the returned function is called. */
+/** Keeps the towns in view labelled, until the returned function is called. */
 export function addTownLabels(map: Map): () => void {
   const layer = layerGroup().addTo(map);
   let controller = new AbortController();
+  let towns: NamedPoint[] = [];
 
-  async function updateLabels(): Promise<void> {
-    controller.abort();
-    controller = new AbortController();
-    const box = map.getBounds().extend(map.getCenter().toBounds(MIN_SEARCH_WIDTH_METERS));
-    // An aborted or offline request keeps the current labels.
-    const towns = await fetch(`/map/towns?box=${box.toBBoxString()}`, { signal: controller.signal })
-      .then<NamedPoint[]>(response => response.json())
-      .catch(() => null);
-    if (!towns) return;
+  function drawLabels(): void {
     layer.clearLayers();
     for (const label of createLabels(map, towns)) layer.addLayer(label);
   }
 
-  map.on('moveend', updateLabels);
-  void updateLabels();
+  async function loadTowns(): Promise<void> {
+    controller.abort();
+    controller = new AbortController();
+    const box = map.getBounds().extend(map.getCenter().toBounds(MIN_SEARCH_WIDTH_METERS));
+    // An aborted or offline request keeps the current labels.
+    const fetchedTowns = await fetch(`/map/towns?box=${box.toBBoxString()}`, {
+      signal: controller.signal,
+    })
+      .then<NamedPoint[]>(response => response.json())
+      .catch(() => null);
+    if (!fetchedTowns) return;
+    towns = fetchedTowns;
+    drawLabels();
+  }
+
+  const markerObserver = new MutationObserver(drawLabels);
+  markerObserver.observe(map.getPanes().markerPane, { childList: true });
+  map.on('moveend', loadTowns);
+  void loadTowns();
   return () => {
     controller.abort();
-    map.off('moveend', updateLabels);
+    markerObserver.disconnect();
+    map.off('moveend', loadTowns);
     layer.remove();
   };
 }

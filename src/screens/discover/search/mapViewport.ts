@@ -10,7 +10,10 @@ import { createBounds, getBoundsCenter, getLongitudeSpan } from '../../../utils/
 export const WORLD_BOUNDS: GeoBounds = { north: 85, south: -85, east: 180, west: -180 };
 
 /** Keeps pins clear of the map's edges and of the controls over it. */
-const PADDING_FACTOR = 1.8;
+const PADDING_FACTOR = 2.4;
+
+/** Even a wide cluster zooms in by this much. */
+const MAX_CLUSTER_SCALE = 0.6;
 
 /** About 500 m of latitude. */
 const MIN_CLUSTER_SPAN_DEGREES = 0.005;
@@ -48,7 +51,7 @@ export function computePinViewport({ bounds }: EventPin, viewport: GeoBounds): G
     coveredFraction * PADDING_FACTOR,
     MIN_CLUSTER_SPAN_DEGREES / latitudeSpan,
   );
-  const scale = coveredFraction === 0 ? 1 : Math.min(clusterScale, 1);
+  const scale = coveredFraction === 0 ? 1 : Math.min(clusterScale, MAX_CLUSTER_SCALE);
   return createBounds(getBoundsCenter(bounds), latitudeSpan * scale, longitudeSpan * scale);
 }
 
