@@ -1,11 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReportTargetType } from '@unfurl/contract';
+import type { ReportTargetType, SchedulePeriod } from '@unfurl/contract';
 
 export type TabRoutes = {
   Feed: undefined;
   Discover: undefined;
-  Schedule: undefined;
+  /** Navigating to it without a `period` shows upcoming events. */
+  Schedule: { period: SchedulePeriod } | undefined;
   Account: undefined;
   Studio: undefined;
 };

@@ -1,5 +1,6 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { SchedulePeriod } from '@unfurl/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   IconButton,
   Page,
@@ -8,6 +9,7 @@ import {
   type Option,
 } from '../../components/common';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { TabRoutes } from '../../types/routes';
 import { PastView } from './parts/PastView';
 import { UpcomingView } from './parts/UpcomingView';
 
@@ -16,9 +18,13 @@ const PERIOD_OPTIONS: Option<SchedulePeriod>[] = [
   { value: 'past', label: 'Past' },
 ];
 
-export function ScheduleScreen(): ReactElement {
-  const navigation = useStackNavigation();
-  const [period, setPeriod] = useState<SchedulePeriod>('upcoming');
+export function ScheduleScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabRoutes, 'Schedule'>): ReactElement {
+  const stackNavigation = useStackNavigation();
+  const period = route.params?.period ?? 'upcoming';
+  const setPeriod = (value: SchedulePeriod): void => navigation.setParams({ period: value });
 
   const header = (
     <TabHeader
@@ -27,7 +33,7 @@ export function ScheduleScreen(): ReactElement {
         <IconButton
           icon="bell-cog-outline"
           label="Reminders and calendar"
-          onPress={() => navigation.navigate('ScheduleSettings')}
+          onPress={() => stackNavigation.navigate('ScheduleSettings')}
         />
       }
     >

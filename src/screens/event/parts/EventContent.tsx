@@ -12,14 +12,17 @@ import { VenueSection } from './VenueSection';
 export function EventContent(props: EventPartProps): ReactElement {
   const { event, state, now } = props;
   const booking = state === 'cancellable' || state === 'booked' ? event.myBooking : null;
+  const bookingCard = booking && <BookingCard event={event} booking={booking} now={now} />;
 
   return (
     <>
       <Stack gap="lg">
         <EventHeading event={event} />
         <EventNotices {...props} />
-        <EventFacts {...props} />
-        {booking && <BookingCard event={event} booking={booking} now={now} />}
+        {/* Close to the start, Join and Directions must be reachable without scrolling. */}
+        {state === 'booked' && bookingCard}
+        <EventFacts event={event} now={now} />
+        {state === 'cancellable' && bookingCard}
       </Stack>
       {event.description !== '' && (
         <Section title="About" gap="sm">

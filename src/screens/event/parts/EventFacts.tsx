@@ -30,7 +30,7 @@ function formatLocationDetail(event: YogaEvent): string | null {
   return event.address ?? event.locality;
 }
 
-export function EventFacts({ event, now }: EventPartProps): ReactElement {
+export function EventFacts({ event, now }: Omit<EventPartProps, 'state'>): ReactElement {
   const isOpen = event.status === 'published' && !hasEventStarted(event, now);
   return (
     <Card>

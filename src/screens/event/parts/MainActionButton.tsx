@@ -1,10 +1,24 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/common';
+import { Button, Icon, Text, Touchable } from '../../../components/common';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { createThemedStyles } from '../../../theme';
 import type { EventPartProps } from './eventPartProps';
 
 const CLOSED_LABELS = { cancelled: 'Cancelled', ended: 'Ended', started: 'Started', full: 'Full' };
+
+/** Inactive like the closed states, but tinted: grey would read as a refusal. */
+function BookedButton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable disabled style={styles.booked}>
+      <Icon name="check-circle" color="brand" />
+      <Text variant="bodyStrong" color="brand">
+        Booked
+      </Text>
+    </Touchable>
+  );
+}
 
 export function MainActionButton({ event, state }: EventPartProps): ReactElement {
   const navigation = useStackNavigation();
@@ -40,8 +54,21 @@ export function MainActionButton({ event, state }: EventPartProps): ReactElement
       );
     case 'cancellable':
     case 'booked':
-      return <Button label="Booked" icon="check" fill disabled />;
+      return <BookedButton />;
     default:
       return <Button label={CLOSED_LABELS[state]} fill disabled />;
   }
 }
+
+const useStyles = createThemedStyles(({ palette, radii, sizes, spacing }) => ({
+  booked: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.button,
+    borderRadius: radii.control,
+    backgroundColor: palette.brandWash,
+  },
+}));

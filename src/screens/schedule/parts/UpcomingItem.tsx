@@ -16,7 +16,7 @@ import { AttendanceNote } from './AttendanceNote';
 import { ContinuePaymentButton } from './ContinuePaymentButton';
 import { useOpenEvent } from './useOpenEvent';
 
-const NEXT_UP_COVER_HEIGHT = 84;
+const NEXT_UP_COVER_HEIGHT = 96;
 
 interface UpcomingItemProps extends Omit<ScheduleEventRow, 'key'> {
   now: Date;

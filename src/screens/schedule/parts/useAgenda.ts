@@ -29,7 +29,9 @@ export function useAgenda(query: PagedQueryResult<YogaEvent>, now: Date): Agenda
   const { selection, loadingDate, selectDate } = useDateSelection(query);
   const [scrolledSelection, setScrolledSelection] = useState(selection);
   const [visibleIndices, setVisibleIndices] = useState([0]);
-  const selectedDate = selection?.date ?? null;
+  const today = toCalendarDate(now);
+  // The tab can stay mounted for days.
+  const selectedDate = selection && selection.date >= today ? selection.date : null;
 
   const events = useMemo(() => filterUpcomingEvents(query.data ?? [], now), [query.data, now]);
   const rows = useMemo(
@@ -64,7 +66,7 @@ export function useAgenda(query: PagedQueryResult<YogaEvent>, now: Date): Agenda
   return {
     events,
     rows,
-    activeDate: loadingDate ?? scrollDate ?? dateInView ?? toCalendarDate(now),
+    activeDate: loadingDate ?? scrollDate ?? dateInView ?? today,
     isLoadingDate: loadingDate !== null,
     selectDate,
     listProps: {
