@@ -9,6 +9,7 @@ const ADDRESSES = `LON,LAT,NUMBER,STREET,CITY,REGION,POSTCODE
 13.399,52.509,60,Färberstraße,Berlin,,10117
 13.291,52.631,22,Färberstraße,Berlin,,13465
 13.451,52.511,4,Ulmer Straße,Berlin,,10247
+12.94,52.38,7,Seeweg,Werder,,14542
 174.761,-41.281,10,Glasgow Street,Kelburn,Wellington City,
 -122.411,37.771,5,North Fern Avenue,,,
 -122.271,37.801,5,North Fern Avenue,,,`;
@@ -83,6 +84,7 @@ test.each([
   ['12 Oakland Avenue San Francisco', 'San Francisco'],
   ['Oakland Yoga Loft, San Francisco', 'San Francisco'],
   ['Ulmer Straße 4, München', 'Munich'],
+  ['Seeweg 7, Potsdam', 'Potsdam'],
   ['10117 Broadway, New York, NY', 'New York City'],
 ])('"%s" falls back to its town', async (address, name) => {
   expect(await geocodeText(address)).toMatchObject({ precision: 'town', name });

@@ -19,6 +19,7 @@ export interface StreetRow extends Span, GeoPoint {
   number: string | null;
   isPrefix: boolean;
   hasTypedPostcode: boolean;
+  hasTypedCity: boolean;
 }
 
 function listNumericSpans(tokens: Token[]): Span[] {
@@ -72,15 +73,17 @@ export function findStreets(
   return db.query<StreetRow>(sql`
     SELECT lookup.start, lookup.end, street.name, street.city, street.postcode,
       street.area_words AS "areaWords", street.name_key <> lookup.key AS "isPrefix",
-      street.has_typed_postcode AS "hasTypedPostcode", address.lat, address.lng,
+      street.has_typed_postcode AS "hasTypedPostcode", street.has_typed_city AS "hasTypedCity",
+      address.lat, address.lng,
       CASE WHEN address.number_key = ANY (lookup.number_keys) THEN address.number END AS number
     FROM json_to_recordset(${JSON.stringify(listLookups(tokens))})
       AS lookup(start integer, "end" integer, key text, upper_bound text, number_keys text[])
     CROSS JOIN LATERAL (
-      SELECT *, postcode_key = ANY (${postcodeKeys}::text[]) AS has_typed_postcode FROM streets
+      SELECT *, postcode_key = ANY (${postcodeKeys}::text[]) AS has_typed_postcode,
+        (area_words[1] = ANY (${words}::text[])) IS TRUE AS has_typed_city
+      FROM streets
       WHERE name_key BETWEEN lookup.key AND lookup.upper_bound
-      ORDER BY has_typed_postcode DESC, (area_words[1] = ANY (${words}::text[])) IS TRUE DESC,
-        ${distanceOrder} id
+      ORDER BY has_typed_postcode DESC, has_typed_city DESC, ${distanceOrder} id
       LIMIT 20
     ) street
     CROSS JOIN LATERAL (

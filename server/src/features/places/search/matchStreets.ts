@@ -1,7 +1,7 @@
 import { computeDistanceKm, type GeoPoint } from '@unfurl/contract';
 import type { Queryable } from '../../../db/database.ts';
 import { findNearestSettlement } from '../findNearestTown.ts';
-import { toPlace, type PlaceRow } from '../placeRows.ts';
+import { estimateRadiusKm, isSettlement, toPlace, type PlaceRow } from '../placeRows.ts';
 import { formatPostalTown, formatStreetLine } from './addressLabels.ts';
 import { findStreets, type StreetRow } from './findStreets.ts';
 import { isInArea } from './areas.ts';
@@ -27,6 +27,7 @@ function sortStreets(streets: StreetRow[], centre: GeoPoint | null): StreetRow[]
       Number(first.isPrefix) - Number(second.isPrefix) ||
       second.end - second.start - (first.end - first.start) ||
       Number(second.hasTypedPostcode) - Number(first.hasTypedPostcode) ||
+      Number(second.hasTypedCity) - Number(first.hasTypedCity) ||
       Number(first.number === null) - Number(second.number === null) ||
       getDistanceKm(first) - getDistanceKm(second),
   );
@@ -74,6 +75,17 @@ function hasClearBounds(street: StreetRow, tokens: Token[], areas: Interpretatio
   );
 }
 
+/** True for a street outside the typed town's built-up area that is filed under another town. */
+function isInAdjacentTown(street: StreetRow, tokens: Token[], areas: Interpretation[]): boolean {
+  if (street.city === '' || street.hasTypedPostcode) return false;
+  if (tokens.some(({ word }) => street.areaWords.includes(word))) return false;
+  const towns = areas.filter(area => isSettlement(area.row) && !isOverlapping(area, street));
+  return (
+    towns.length > 0 &&
+    towns.every(({ row }) => computeDistanceKm(street, row) > estimateRadiusKm(row))
+  );
+}
+
 /** Matches imported streets and addresses, best first. */
 export async function matchStreets(
   db: Queryable,
@@ -101,7 +113,10 @@ export async function matchStreets(
     matches.push({
       place: { ...toPlace(row), name: `${streetLine}, ${town}`, precision: kind },
       kind,
-      isExact: !street.isPrefix && hasClearBounds(street, tokens, areas),
+      isExact:
+        !street.isPrefix &&
+        hasClearBounds(street, tokens, areas) &&
+        !isInAdjacentTown(street, tokens, areas),
     });
   }
   return matches;
