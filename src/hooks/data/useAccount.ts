@@ -53,8 +53,7 @@ export function useSavedTeacherProfile(): UseQueryResult<TeacherProfileInput | n
   return useQuery({
     queryKey: queryKeys.savedTeacherProfile,
     queryFn: ({ signal }) => fetchSavedTeacherProfile(api, signal),
-    // The result is a form's initial values: each mount fetches it once, and never refetches.
-    staleTime: 'static',
+    // The result becomes a form's initial values, so an outdated copy must not be returned first.
     gcTime: 0,
   });
 }

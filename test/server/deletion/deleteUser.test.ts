@@ -32,6 +32,7 @@ async function createTeacherWithHistory() {
   await followTeacher(user, teacher);
   await reservePaidSeat(user, event);
 
+  await getBody(student.put('/devices', { token: student.id, platform: 'ios', enabled: true }));
   await followTeacher(student, user);
   await activatePayouts(user);
   const eventFields = { title: text, description: text, venueName: text, address: text, imageUrl };
@@ -59,7 +60,7 @@ test('no table keeps the id, name, e-mail address or photos of a deleted account
   const { user, photoIds } = await createTeacherWithHistory();
   const personalData = [user.id, SURNAME, user.email, ...photoIds];
   server.clock.advanceBy({ days: 4 });
-  expect(await findTextInDatabase(server, personalData)).toContain(`public.events: ${SURNAME}`);
+  expect(await findTextInDatabase(server, personalData)).toContain(`public.pushes: ${SURNAME}`);
 
   await getBody(user.delete('/me'));
 

@@ -3,7 +3,7 @@ import type { Queryable } from '../../db/database.ts';
 import { cancelEvents } from '../events/cancelEvents.ts';
 
 /**
- * Cancels the events that have not ended, and erases all that their teacher entered in any of
+ * Cancels the events that have not ended, and erases the text, location and photo of all of
  * them. They stay in students' history under a generic title, such as "Vinyasa class".
  */
 export async function redactEvents(

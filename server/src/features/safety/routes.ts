@@ -24,6 +24,11 @@ export function createSafetyFeature(context: ServerContext): Feature {
         unblockUser(context.db, userId, getIdParam(request, 'userId')),
       ),
     ],
-    jobs: [handleJob(reportCreatedJob, ({ reportId }) => sendReportMail(context, reportId))],
+    jobs: [
+      {
+        ...handleJob(reportCreatedJob, ({ reportId }) => sendReportMail(context, reportId)),
+        isSlow: true,
+      },
+    ],
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card, IconDisc, Stack, Text } from '../../../components/common';
+import { useSavedTeacherProfile } from '../../../hooks/data/useAccount';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { IconList } from './IconList';
 
@@ -23,6 +24,8 @@ const RETAINED_TEACHER_ITEMS = [
 
 export function DeletionSummary(): ReactElement {
   const { email, isTeacher } = useCurrentUser();
+  const savedProfile = useSavedTeacherProfile().data;
+  const hasTeacherProfile = isTeacher || Boolean(savedProfile);
   return (
     <Stack gap="lg">
       <Stack gap="sm" align="center">
@@ -41,7 +44,7 @@ export function DeletionSummary(): ReactElement {
         <IconList
           icon="close"
           color="danger"
-          items={isTeacher ? [...REMOVED_ITEMS, ...REMOVED_TEACHER_ITEMS] : REMOVED_ITEMS}
+          items={hasTeacherProfile ? [...REMOVED_ITEMS, ...REMOVED_TEACHER_ITEMS] : REMOVED_ITEMS}
         />
       </Card>
       <Card>
@@ -51,7 +54,9 @@ export function DeletionSummary(): ReactElement {
         <IconList
           icon="check"
           color="brand"
-          items={isTeacher ? [...RETAINED_ITEMS, ...RETAINED_TEACHER_ITEMS] : RETAINED_ITEMS}
+          items={
+            hasTeacherProfile ? [...RETAINED_ITEMS, ...RETAINED_TEACHER_ITEMS] : RETAINED_ITEMS
+          }
         />
       </Card>
     </Stack>
