@@ -31,14 +31,22 @@ BEGIN
   ));
 END $$;
 
--- GIN reads every entry under a prefix before it intersects anything, but skips through the lists
--- of exact keys. Indexing each prefix as a key makes a rare word bound the cost of a common one.
-CREATE FUNCTION expand_word_prefixes(words tsvector) RETURNS tsvector
+-- The keys of the word index. GIN reads every entry under a prefix before it intersects anything,
+-- but skips through the lists of exact keys, so each prefix is a key. So is each pair of three-letter
+-- beginnings, which makes two common words as cheap as their combination is rare.
+CREATE FUNCTION list_word_keys(words tsvector) RETURNS tsvector
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE COST 10000 AS $$
 BEGIN
   RETURN array_to_tsvector(ARRAY(
-    SELECT left(word, prefix_length)
-    FROM unnest(tsvector_to_array(words)) word, generate_series(1, char_length(word)) prefix_length
+    WITH prefixes AS (
+      SELECT left(word, prefix_length) COLLATE "C" AS prefix
+      FROM unnest(tsvector_to_array(words)) word, generate_series(1, char_length(word)) prefix_length
+    ), stems AS (
+      SELECT prefix AS stem FROM prefixes WHERE char_length(prefix) = 3 AND prefix ~ '^[a-z]+$'
+    )
+    TABLE prefixes
+    UNION ALL
+    SELECT first.stem || ' ' || second.stem FROM stems first JOIN stems second ON first.stem < second.stem
   ));
 END $$;
 
@@ -87,8 +95,12 @@ BEGIN
       UNION
       SELECT head || reverse(left(tail, 2)) || substr(tail, 3)
       FROM splits WHERE char_length(typed) >= 3
+    ), known AS (
+      SELECT variant FROM variants
+      WHERE variant <> typed AND (SELECT min(word) FROM search_words WHERE word >= variant) ^@ variant
     )
-    SELECT variant FROM variants
-    WHERE variant <> typed AND (SELECT min(word) FROM search_words WHERE word >= variant) ^@ variant
+    SELECT variant FROM known longer WHERE NOT EXISTS (
+      SELECT FROM known WHERE longer.variant ^@ known.variant AND longer.variant <> known.variant
+    )
   );
 END $$;

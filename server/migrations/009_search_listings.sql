@@ -11,10 +11,13 @@ CREATE FUNCTION compute_squared_chord(x1 float8, y1 float8, z1 float8, x2 float8
 RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN (x1 - x2) * (x1 - x2) + (y1 - y2) * (y1 - y2) + (z1 - z2) * (z1 - z2);
 
-CREATE FUNCTION encode_bit_mask(selected text[], all_values text[]) RETURNS int
+CREATE FUNCTION encode_style_mask(styles text[]) RETURNS int
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 BEGIN
-  RETURN (SELECT bit_or(1 << (array_position(all_values, value) - 1)) FROM unnest(selected) value);
+  RETURN (
+    SELECT coalesce(bit_or(1 << (array_position(list_yoga_styles(), style) - 1)), 0)
+    FROM unnest(styles) style
+  );
 END $$;
 
 -- Grows by one for every 19% more followers, so that few follows rewrite a listing.
@@ -28,7 +31,7 @@ SELECT profile.user_id AS teacher_id,
   cosd(primary_lat) * sind(primary_lng) AS y,
   sind(primary_lat) AS z,
   compute_grid_cell(primary_lat, primary_lng) AS cell,
-  encode_bit_mask(profile.styles, list_yoga_styles()) AS style_mask,
+  encode_style_mask(profile.styles) AS style_mask,
   compute_popularity(follower_count) AS popularity,
   profile.is_active AND account.suspended_at IS NULL AS is_listed,
   left(fold_search_text(display_name), 60) COLLATE "C" AS sort_name,
@@ -46,7 +49,7 @@ CREATE INDEX teacher_listings_name ON teacher_listings (sort_name, teacher_id) W
 CREATE INDEX teacher_listings_popularity ON teacher_listings (popularity DESC, teacher_id)
   WHERE is_listed;
 CREATE INDEX teacher_listings_words ON teacher_listings
-  USING gin (expand_word_prefixes(words)) WITH (fastupdate = off);
+  USING gin (list_word_keys(words)) WITH (fastupdate = off);
 
 CREATE VIEW event_listing_source AS
 SELECT event.id AS event_id, event.teacher_id, series_id, start_at,
@@ -56,10 +59,11 @@ SELECT event.id AS event_id, event.teacher_id, series_id, start_at,
   sind(point.lat) AS z,
   compute_grid_cell(point.lat, point.lng) AS cell,
   left(start_local, 10)::date AS local_date,
-  encode_bit_mask(styles, list_yoga_styles()) AS style_mask,
-  encode_bit_mask(ARRAY[type], '{class,workshop,retreat,training,other}') AS type_mask,
+  encode_style_mask(styles) AS style_mask,
+  array_position('{class,workshop,retreat,training,other}', type) - 1 AS type_index,
   array_position(list_yoga_styles(), styles[1]) AS first_style_index,
-  build_word_vector(title) || teacher.words AS words
+  build_word_vector(title) || teacher.words AS words,
+  styles
 FROM events event
 JOIN teacher_listings teacher USING (teacher_id)
 LEFT JOIN LATERAL (SELECT public_lat AS lat, public_lng AS lng) point ON mode = 'in_person'
@@ -70,20 +74,21 @@ CREATE TABLE event_listings (
   PRIMARY KEY (event_id),
   FOREIGN KEY (event_id) REFERENCES events ON DELETE CASCADE
 );
--- The first three include every filtered column, so a scan that rejects rows never reads the table.
+-- The first four include every filtered column, so a scan that rejects rows never reads the table.
 CREATE INDEX event_listings_cell ON event_listings (cell, start_at, event_id)
-  INCLUDE (style_mask, type_mask, teacher_id, local_date, x, y, z, series_id, words);
+  INCLUDE (style_mask, type_index, teacher_id, local_date, x, y, z, series_id, words);
+CREATE INDEX event_listings_cell_type ON event_listings (cell, type_index, start_at, event_id)
+  INCLUDE (style_mask, teacher_id, local_date, x, y, z, series_id, words);
 CREATE INDEX event_listings_start ON event_listings (start_at, event_id)
-  INCLUDE (style_mask, type_mask, teacher_id, local_date, cell, series_id, words);
-CREATE INDEX event_listings_position ON event_listings (lat, lng) INCLUDE (
-  style_mask, type_mask, start_at, x, y, z, cell, first_style_index, teacher_id, event_id,
-  local_date, series_id, words
+  INCLUDE (style_mask, type_index, teacher_id, local_date, cell, series_id, words);
+CREATE INDEX event_listings_position ON event_listings (type_index, lat, lng, start_at) INCLUDE (
+  style_mask, cell, x, y, z, first_style_index, teacher_id, event_id, local_date, series_id, words
 ) WHERE lat IS NOT NULL;
 CREATE INDEX event_listings_teacher ON event_listings (teacher_id, start_at, event_id);
 CREATE INDEX event_listings_series ON event_listings (series_id, start_at, event_id)
   WHERE series_id IS NOT NULL;
 CREATE INDEX event_listings_words ON event_listings
-  USING gin (expand_word_prefixes(words), (ARRAY[cell])) WITH (fastupdate = off);
+  USING gin (list_word_keys(words), (ARRAY[cell]), styles, (ARRAY[type_index])) WITH (fastupdate = off);
 
 CREATE FUNCTION refresh_event_listing(target_event_id uuid) RETURNS void LANGUAGE plpgsql AS $$
 DECLARE

@@ -12,7 +12,6 @@ import {
 import {
   buildStyleCondition,
   buildUnblockedCondition,
-  encodeBitMask,
 } from './listingConditions.ts';
 import type { TextQuery } from './textQuery.ts';
 
@@ -26,6 +25,7 @@ export interface EventCriteria {
   circle: Circle | null;
   bounds: GeoBounds | null;
   text: TextQuery | null;
+  typeIndexes: number[];
   /** Every match starts after this instant. */
   startsAfter: Date;
   /** Every match starts before this instant. */
@@ -55,10 +55,13 @@ export function createEventCriteria(
   const zone = parseTimeZone(filters.tz, 'tz');
   const circle = getCircle(filters);
   const bounds = getBounds(filters);
+  // The position index starts with the type, so a search for any type lists them all.
+  const types = filters.type?.length ? filters.type : EVENT_TYPES;
+  const typeIndexes = types.map(type => EVENT_TYPES.indexOf(type));
 
   const conditions = [
     buildStyleCondition(filters.styles),
-    sql`type_mask & ${encodeBitMask(filters.type, EVENT_TYPES)} <> 0`,
+    sql`type_index = ANY (${typeIndexes})`,
     buildUnblockedCondition(viewer.userId),
   ];
   if (text) conditions.push(text.filterCondition);
@@ -75,7 +78,7 @@ export function createEventCriteria(
   );
   const startsBefore = new Date(`${to}T24:00-12:00`);
   const condition = join(conditions, ' AND ');
-  return { filters, circle, bounds, text, startsAfter, startsBefore, condition };
+  return { filters, circle, bounds, text, typeIndexes, startsAfter, startsBefore, condition };
 }
 
 /**

@@ -4,7 +4,7 @@ import type { Queryable } from '../../db/database.ts';
 import type { Viewer } from '../../views/viewer.ts';
 import { createEventCriteria } from './eventCriteria.ts';
 import { clusterEventGroups, computeTileSize, type EventGroup } from './pinClusters.ts';
-import { searchWithCorrection } from './textQuery.ts';
+import { searchWithCorrection } from './textSearch.ts';
 
 export async function listEventPins(
   db: Queryable,

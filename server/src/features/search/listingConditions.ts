@@ -7,14 +7,10 @@ import {
   type Circle,
 } from './geometry.ts';
 
-/** Mirrors encode_bit_mask in the migrations. An empty selection sets every bit. */
-export function encodeBitMask<Value>(selected: Value[] | undefined, allValues: Value[]): number {
-  if (!selected?.length) return -1;
-  return selected.reduce((mask, value) => mask | (1 << allValues.indexOf(value)), 0);
-}
-
-export function buildStyleCondition(styles: YogaStyle[] | undefined): Sql {
-  return sql`style_mask & ${encodeBitMask(styles, YOGA_STYLES)} <> 0`;
+/** The bits are those of encode_style_mask in the migrations. No selection means every style. */
+export function buildStyleCondition(styles: YogaStyle[] = []): Sql {
+  const mask = styles.reduce((bits, style) => bits | (1 << YOGA_STYLES.indexOf(style)), 0);
+  return sql`style_mask & ${mask || -1} <> 0`;
 }
 
 export function buildUnblockedCondition(viewerId: string): Sql {

@@ -62,7 +62,8 @@ function selectInPersonEvents(
     WHERE lat BETWEEN ring.south AND ring.north AND lng BETWEEN ring.west AND ring.east
       AND squared_chord > ring.inner_limit AND squared_chord <= ring.outer_limit
       AND (squared_chord, start_at, event_id) > (${squaredChord}::float8, ${time}::timestamptz, ${id}::uuid)
-      AND start_at > ${criteria.startsAfter} AND ${criteria.condition}
+      AND start_at > ${criteria.startsAfter} AND start_at < ${criteria.startsBefore}
+      AND ${criteria.condition}
     ORDER BY squared_chord, start_at, event_id`;
   return sql`
     SELECT ring_page.*

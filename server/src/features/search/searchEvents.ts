@@ -16,7 +16,7 @@ import { createEventCriteria, type EventCriteria } from './eventCriteria.ts';
 import { parseSquaredChord, selectDistanceKm } from './geometry.ts';
 import { selectNearestEvents, type DistancePosition } from './nearestEvents.ts';
 import { selectSoonestEvents } from './soonestEvents.ts';
-import { searchPage, searchWithCorrection } from './textQuery.ts';
+import { searchPage, searchWithCorrection } from './textSearch.ts';
 
 const TIME_CURSOR = selectTimeCursor('match.start_at', 'match.event_id');
 const DISTANCE_KM = selectDistanceKm(sql`match.squared_chord`);

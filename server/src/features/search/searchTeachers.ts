@@ -16,7 +16,8 @@ import {
   buildStyleCondition,
   buildUnblockedCondition,
 } from './listingConditions.ts';
-import { searchPage, type TextQuery } from './textQuery.ts';
+import type { TextQuery } from './textQuery.ts';
+import { searchPage } from './textSearch.ts';
 
 const DISTANCE_KM = selectDistanceKm(sql`match.sort_key`);
 

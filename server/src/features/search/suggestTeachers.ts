@@ -42,7 +42,7 @@ export async function suggestTeachers(
 
   const rows = await db.query<PageRow>(sql`
     WITH viewer AS (
-      SELECT styles, coalesce(encode_bit_mask(styles, list_yoga_styles()), 0) AS favourite_mask
+      SELECT styles, encode_style_mask(styles) AS favourite_mask
       FROM users WHERE id = ${viewerId}
     ), excluded_ids AS (
       SELECT ${viewerId}::uuid
