@@ -96,12 +96,16 @@ test.each([{}, BERLIN, { ...BERLIN, sort: 'nearest' }, { q: 'flow' }, { ...BERLI
   },
 );
 
-test.each([BERLIN, { ...BERLIN, type: 'class' }, { q: 'slow flow' }, { ...BERLIN, q: 'flow', styles: 'vinyasa', type: 'class' }])(
-  '%o lists events on the edges of its scan windows once and in order',
-  async query => {
-    const { addEvents } = await createEventReplacer();
-    const rows = [11, 12, 13, 24, 25, 96, 97].map(hours => ({ start_at: server.clock.getTimeAfter({ hours }) }));
-    const expectedIds = await addEvents(rows);
-    expect(await listAllIds(student, '/events', query)).toEqual(expectedIds);
-  },
-);
+test.each([
+  BERLIN,
+  { ...BERLIN, type: 'class' },
+  { q: 'slow flow' },
+  { ...BERLIN, q: 'flow', styles: 'vinyasa', type: 'class' },
+])('%o lists events on the edges of its scan windows once and in order', async query => {
+  const { addEvents } = await createEventReplacer();
+  const rows = [11, 12, 13, 24, 25, 96, 97].map(hours => ({
+    start_at: server.clock.getTimeAfter({ hours }),
+  }));
+  const expectedIds = await addEvents(rows);
+  expect(await listAllIds(student, '/events', query)).toEqual(expectedIds);
+});

@@ -9,10 +9,7 @@ import {
   ONLINE_CELL,
   type Circle,
 } from './geometry.ts';
-import {
-  buildStyleCondition,
-  buildUnblockedCondition,
-} from './listingConditions.ts';
+import { buildStyleCondition, buildUnblockedCondition } from './listingConditions.ts';
 import type { TextQuery } from './textQuery.ts';
 
 // Outside the range of valid input, so they stand for an open end.

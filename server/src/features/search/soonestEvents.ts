@@ -43,7 +43,9 @@ function selectFirstMatches({ criteria, limit }: Scan, source: Sql, range: Sql):
  */
 function scanCells(scan: Scan, cells: number[], endTime: Date): Sql {
   const { start, limit, criteria } = scan;
-  const boundaries = WINDOW_END_HOURS.map(hours => addHours(start.time, hours)).filter(time => time < endTime);
+  const boundaries = WINDOW_END_HOURS.map(hours => addHours(start.time, hours)).filter(
+    time => time < endTime,
+  );
   const hasTypeFilter = criteria.typeIndexes.length < EVENT_TYPES.length;
   const range = sql`cell = scanned_cell ${hasTypeFilter ? sql`AND type_index = scanned_type` : empty}
     AND (start_at, event_id) > (after_time, after_id) AND start_at <= end_time`;
@@ -117,7 +119,8 @@ export function selectSoonestEvents(
   { isOnlineOnly = false } = {},
 ): Sql {
   const { filters, bounds, text, startsAfter, startsBefore } = criteria;
-  const start = position && position.time > startsAfter ? position : { time: startsAfter, id: MAX_UUID };
+  const start =
+    position && position.time > startsAfter ? position : { time: startsAfter, id: MAX_UUID };
   const cells = isOnlineOnly ? [ONLINE_CELL] : listCircleCells(criteria);
   const scan = { criteria, cells, start, limit };
 
