@@ -12,6 +12,5 @@ export function storeBooking(queryClient: QueryClient, booking: Booking): void {
   }));
   void queryClient.invalidateQueries({ queryKey: [...queryKeys.event, booking.eventId] });
   void queryClient.invalidateQueries({ queryKey: queryKeys.feed });
-  // The offline cache must hold the change even if Schedule is not opened.
-  void queryClient.invalidateQueries({ queryKey: queryKeys.schedule, refetchType: 'all' });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.schedule });
 }

@@ -2,6 +2,7 @@ import { formatMoney, type YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { Button, Entrance, FactRow, Page, TopBar } from '../../components/common';
 import { QueryView } from '../../components/data';
+import { AddToCalendarButton } from '../../components/events/AddToCalendarButton';
 import { NotificationPrompt } from '../../components/notifications/NotificationPrompt';
 import { useEvent } from '../../hooks/data/useEvent';
 import { useNow } from '../../hooks/useNow';
@@ -49,10 +50,13 @@ export function ReservedScreen({ navigation, route }: StackScreenProps<'Reserved
       header={<TopBar leading="close" />}
       footer={
         bookedEvent && (
-          <Button
-            label="See my schedule"
-            onPress={() => navigation.popTo('Tabs', { screen: 'Schedule' })}
-          />
+          <>
+            <AddToCalendarButton event={bookedEvent} />
+            <Button
+              label="See my schedule"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Schedule' })}
+            />
+          </>
         )
       }
     >
