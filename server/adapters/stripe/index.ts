@@ -1,5 +1,9 @@
 import Stripe from 'stripe';
-import { PaymentProviderError, type PaymentProvider } from '../../src/ports/paymentProvider.ts';
+import {
+  AmountRefusedError,
+  PaymentProviderError,
+  type PaymentProvider,
+} from '../../src/ports/paymentProvider.ts';
 import type { Environment } from '../../src/settings.ts';
 import { createAccount, createOnboardingUrl, getAccount } from './accounts.ts';
 import { closeCheckout, createCheckout, createRefund, getPayment } from './payments.ts';
@@ -11,7 +15,9 @@ const CLIENT_CONFIG = { timeout: 5000, maxNetworkRetries: 1, telemetry: false };
 
 function throwProviderError(error: unknown): never {
   if (!(error instanceof Stripe.errors.StripeError)) throw error;
-  throw new PaymentProviderError(`${error.type} (request ${error.requestId}): ${error.message}`);
+  const message = `${error.type} (request ${error.requestId}): ${error.message}`;
+  const isAmountRefused = error.code === 'amount_too_small' || error.code === 'amount_too_large';
+  throw isAmountRefused ? new AmountRefusedError(message) : new PaymentProviderError(message);
 }
 
 export function adaptStripeClient(stripe: Stripe, settings: StripeSettings): PaymentProvider {

@@ -4,6 +4,9 @@ import type { IncomingHttpHeaders } from 'node:http';
 /** The provider was unreachable or refused the call. The call may still have taken effect. */
 export class PaymentProviderError extends Error {}
 
+/** The amount is outside the provider's limits once converted to the account's own currency. */
+export class AmountRefusedError extends PaymentProviderError {}
+
 /** A webhook request did not come from the provider. */
 export class InvalidSignatureError extends Error {}
 

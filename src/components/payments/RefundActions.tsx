@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useRefundAction } from '../../hooks/data/useRefunds';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../services/requestError';
-import { Button, ConfirmDialog, Row, showToast } from '../common';
+import { Button, ConfirmDialog, showToast, Stack } from '../common';
 import { showErrorToast } from '../data';
 
 interface RefundActionsProps {
@@ -31,7 +31,7 @@ export function RefundActions({ refund, studentName }: RefundActionsProps): Reac
   const consequence =
     refund.status === 'delayed' ? DOUBLE_PAYMENT_WARNING : 'This cannot be undone.';
   return (
-    <Row wrap>
+    <Stack gap="sm">
       <Button
         label="Send again"
         variant="secondary"
@@ -59,6 +59,6 @@ export function RefundActions({ refund, studentName }: RefundActionsProps): Reac
         onConfirm={() => repayment.mutate(refund.id, { onSuccess: () => setIsDialogOpen(false) })}
         onCancel={() => setIsDialogOpen(false)}
       />
-    </Row>
+    </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { isLiveHold } from '@unfurl/contract';
 import { useEffect, type ReactElement } from 'react';
 import { Page, TopBar } from '../../components/common';
@@ -15,15 +16,17 @@ export function CheckoutScreen({ navigation, route }: StackScreenProps<'Checkout
   const { eventId } = route.params;
   const eventQuery = useWatchedEvent(eventId);
   const now = useNow();
+  const isFocused = useIsFocused();
   const booking = eventQuery.data?.myBooking;
   const isConfirmed = booking?.status === 'confirmed';
   const holdId = booking && isLiveHold(booking, now) ? booking.id : null;
 
   // Following the event, not the response, also covers a reservation whose response was lost.
   useEffect(() => {
+    if (!isFocused) return;
     if (isConfirmed) navigation.replace('Reserved', { eventId });
     else if (holdId) navigation.replace('Pay', { bookingId: holdId });
-  }, [navigation, eventId, isConfirmed, holdId]);
+  }, [navigation, isFocused, eventId, isConfirmed, holdId]);
 
   return (
     <Page
@@ -39,7 +42,7 @@ export function CheckoutScreen({ navigation, route }: StackScreenProps<'Checkout
       <QueryView query={eventQuery} skeleton={<EventSummarySkeleton />}>
         {event => (
           <>
-            <PriceHeader event={event} />
+            <PriceHeader event={event} now={now} />
             <OverlapWarning eventId={eventId} now={now} />
             <EventSummary event={event} now={now} />
             <BookingTerms event={event} now={now} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { isLiveHold, PAYMENT_PATH_PREFIX, type Booking } from '@unfurl/contract';
 import { useEffect, type ReactElement } from 'react';
 import { Page, TopBar } from '../../components/common';
@@ -17,14 +18,17 @@ export function PayScreen({ navigation, route }: StackScreenProps<'Pay'>): React
   const { stage, pollIntervalMs, handleReturn, reopenPage } = usePaymentStage();
   const bookingQuery = usePolledBooking(route.params.bookingId, pollIntervalMs);
   const now = useNow(COUNTDOWN_INTERVAL_MS);
+  const isFocused = useIsFocused();
   const { data } = bookingQuery;
   const hold = data && isLiveHold(data, now) ? data : null;
   const pageUrl = stage === 'paying' ? hold?.paymentUrl : null;
   const confirmedEventId = data?.status === 'confirmed' ? data.eventId : null;
 
   useEffect(() => {
-    if (confirmedEventId) navigation.replace('Reserved', { eventId: confirmedEventId });
-  }, [navigation, confirmedEventId]);
+    if (isFocused && confirmedEventId) {
+      navigation.replace('Reserved', { eventId: confirmedEventId });
+    }
+  }, [navigation, isFocused, confirmedEventId]);
 
   // Only the server ends a hold: a payment made in its last second may have been confirmed.
   function renderStatus(booking: Booking): ReactElement {
@@ -32,7 +36,8 @@ export function PayScreen({ navigation, route }: StackScreenProps<'Pay'>): React
     if (hold && (stage === 'waiting' || stage === 'unfinished')) {
       return <UnconfirmedView booking={hold} stage={stage} onReopenPage={reopenPage} />;
     }
-    return <ConfirmingView />;
+    // While paying, a hold lacks its page only until the provider has created it.
+    return hold && stage === 'paying' ? <HostedPageSkeleton /> : <ConfirmingView />;
   }
 
   return (

@@ -82,6 +82,14 @@ test.each([
   expect((await teacher.get('/me/payouts')).body).toMatchObject({ status, needsDetails });
 });
 
+test('a price below the minimum after conversion is refused with its cause', async () => {
+  const { teacher } = await connectTeacher(ACTIVE_ACCOUNT);
+  const event = await createEvent(teacher, { priceMinor: 100, currency: 'INR' });
+  const student = await createUser(server);
+  const { body } = await student.post(`/events/${event.id}/bookings`);
+  expect(body.error.message).toContain('This price cannot be paid by card');
+});
+
 test('a signed webhook confirms the booking', async () => {
   const { completion, readStatus } = await createCompletedSession();
   expect(await postWebhook(signWebhook(completion))).toBe(200);

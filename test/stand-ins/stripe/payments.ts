@@ -90,6 +90,14 @@ function createSession(state: FakeState, request: Request, now: Date): FakeSessi
   requireCondition(account.cardStatus === 'active', 'The account cannot make charges');
   requireCondition(body.mode === 'payment', 'A one-time price needs the mode payment');
   requireCondition(Number.isInteger(amount), 'unit_amount must be an integer');
+  // The minimum applies after conversion, and every fake account settles in euros.
+  requireCondition(
+    currency !== 'inr' || amount >= 5000,
+    'The amount must convert to €0.50 or more',
+    {
+      code: 'amount_too_small',
+    },
+  );
   requireCondition(currency !== 'isk' || amount % 100 === 0, 'An ISK amount must end in 00');
   requireCondition(
     lifetimeMinutes >= 30 && lifetimeMinutes <= 24 * 60,

@@ -13,7 +13,7 @@ async function abandonCheckout(context: PaymentContext, payment: PaymentState): 
 
 /** Creates a hold's payment page unless it has one. A provider error releases the seat. */
 export async function openCheckout(context: PaymentContext, bookingId: string): Promise<void> {
-  const { db, settings } = context;
+  const { db, settings, changes } = context;
   const { paymentId } = await db.queryOne<{ paymentId: string }>(sql`
     SELECT id AS "paymentId" FROM payments WHERE booking_id = ${bookingId}`);
   const payment = await getPaymentState(db, paymentId);
@@ -38,4 +38,5 @@ export async function openCheckout(context: PaymentContext, bookingId: string): 
   await db.query(sql`
     UPDATE payments SET checkout_id = ${checkoutId}, url = ${url}
     WHERE id = ${paymentId} AND status = 'open' AND checkout_id IS NULL`);
+  changes.publish({ type: 'event.updated', eventId: payment.eventId });
 }

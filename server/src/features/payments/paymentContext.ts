@@ -1,6 +1,10 @@
 import type { Infrastructure, ServerContext } from '../../context.ts';
 import { HttpError } from '../../http/httpError.ts';
-import { PaymentProviderError, type PaymentProvider } from '../../ports/paymentProvider.ts';
+import {
+  AmountRefusedError,
+  PaymentProviderError,
+  type PaymentProvider,
+} from '../../ports/paymentProvider.ts';
 
 export type PaymentContext = Infrastructure & Pick<ServerContext, 'paymentProvider'>;
 
@@ -24,6 +28,12 @@ export async function translateProviderError<Result>(
     return await work;
   } catch (error) {
     logProviderError(context, error);
+    if (error instanceof AmountRefusedError) {
+      throw new HttpError(
+        'invalid_state',
+        'This price cannot be paid by card. Let the teacher know.',
+      );
+    }
     throw new HttpError(
       'provider_unavailable',
       'The payment service is not available right now. Try again in a moment.',

@@ -19,7 +19,7 @@ export function HoldCountdownBar({ holdExpiresAt, now }: HoldCountdownBarProps):
     <Row accessible role="timer" gutter justify="center" style={[styles.bar, { backgroundColor }]}>
       <Icon name="timer-outline" size="fact" color={tone} />
       <Text variant="detailStrong" color={tone} style={styles.text}>
-        Your place is held for {formatCountdown(holdExpiresAt, now)}
+        Your place is held · {formatCountdown(holdExpiresAt, now)} left
       </Text>
     </Row>
   );

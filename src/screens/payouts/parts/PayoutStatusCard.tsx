@@ -2,6 +2,7 @@ import type { PayoutAccount } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import {
   Card,
+  EmptyView,
   IconDisc,
   Row,
   Skeleton,
@@ -14,6 +15,14 @@ import { OnboardingButton } from './OnboardingButton';
 
 export function PayoutStatusCard({ account }: { account: PayoutAccount }): ReactElement {
   const { icon, tone, title, message, actionLabel } = getPayoutWording(account);
+  const button = <OnboardingButton label={actionLabel} variant="secondary" />;
+  if (account.status !== 'active') {
+    return (
+      <EmptyView icon={icon} tone={tone} title={title} message={message}>
+        {button}
+      </EmptyView>
+    );
+  }
   return (
     <Card>
       <Row gap="md" align="flex-start">
@@ -27,7 +36,7 @@ export function PayoutStatusCard({ account }: { account: PayoutAccount }): React
           </Text>
         </Stack>
       </Row>
-      <OnboardingButton label={actionLabel} variant="secondary" />
+      {button}
     </Card>
   );
 }

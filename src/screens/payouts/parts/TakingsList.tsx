@@ -1,6 +1,14 @@
 import { formatMoney, type MonthlyTakings } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { Card, DetailRow, EmptyView, Row, Section, Text } from '../../../components/common';
+import {
+  Card,
+  DetailRow,
+  EmptyView,
+  ProgressBar,
+  Row,
+  Section,
+  Text,
+} from '../../../components/common';
 import { QueryView } from '../../../components/data';
 import { useTakings } from '../../../hooks/data/usePayouts';
 import { formatCalendarDate } from '../../../utils/calendarDates';
@@ -13,16 +21,33 @@ interface TakingsListProps {
   showsEmptyState: boolean;
 }
 
-function TakingsCard({ takings }: { takings: MonthlyTakings }): ReactElement {
+interface TakingsCardProps {
+  takings: MonthlyTakings;
+  allTakings: MonthlyTakings[];
+}
+
+function computeNetMinor({ paidMinor, returnedMinor }: MonthlyTakings): number {
+  return paidMinor - returnedMinor;
+}
+
+function TakingsCard({ takings, allTakings }: TakingsCardProps): ReactElement {
   const { month, currency, paymentCount, paidMinor, returnedMinor } = takings;
+  const comparableTakings = allTakings.filter(other => other.currency === currency);
   return (
     <Card gap="sm">
       <Row accessible wrap justify="space-between">
         <Text variant="bodyStrong">{formatCalendarDate(`${month}-01`, 'MMMM yyyy')}</Text>
         <Text variant="price" color="brand">
-          {formatMoney(paidMinor - returnedMinor, currency)}
+          {formatMoney(computeNetMinor(takings), currency)}
         </Text>
       </Row>
+      {comparableTakings.length > 1 && (
+        <ProgressBar
+          label="Compared with your best month"
+          value={computeNetMinor(takings)}
+          max={Math.max(1, ...comparableTakings.map(computeNetMinor))}
+        />
+      )}
       <DetailRow
         label={formatCount(paymentCount, 'payment')}
         value={formatMoney(paidMinor, currency)}
@@ -43,7 +68,9 @@ export function TakingsList({ showsEmptyState }: TakingsListProps): ReactElement
       <QueryView query={takingsQuery} skeleton={<PayoutCardSkeleton count={2} />}>
         {items =>
           items.length > 0 ? (
-            items.map(item => <TakingsCard key={item.month + item.currency} takings={item} />)
+            items.map(item => (
+              <TakingsCard key={item.month + item.currency} takings={item} allTakings={items} />
+            ))
           ) : (
             <EmptyView
               icon="chart-bar"
