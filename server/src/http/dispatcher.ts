@@ -8,8 +8,6 @@ import { sendJson } from './jsonText.ts';
 import { createRequestLimiter } from './requestLimits.ts';
 import type { Route, Session, SessionLookup } from './route.ts';
 
-const MAX_CONCURRENT_REQUESTS = 2500;
-
 // Everyone on one studio's Wi-Fi shares an IP address, and photos are public requests.
 const USERS_PER_IP = 10;
 
@@ -58,7 +56,7 @@ export function createDispatcher(
     response.setHeader(SERVER_TIME_HEADER, clock.now().getTime());
     concurrentRequestCount += 1;
     try {
-      if (concurrentRequestCount > MAX_CONCURRENT_REQUESTS) throw createUnavailableError();
+      if (concurrentRequestCount > settings.maxConcurrentRequests) throw createUnavailableError();
       const result = await callHandler(route, request, response);
       if (result !== undefined) sendJson(response, route.status ?? 200, result);
       else if (!response.headersSent) response.status(204).end();

@@ -19,8 +19,9 @@ export function parseInput<Schema extends yup.AnyObjectSchema>(
   const knownValues: Record<string, unknown> = {};
   for (const [field, value] of Object.entries(input)) {
     if (!Object.hasOwn(schema.fields, field)) continue;
-    // yup's casts throw a TypeError on some objects, such as {"toString": 1}.
-    if (Array.isArray(value) ? value.some(isObject) : isObject(value)) {
+    // yup's casts throw a TypeError on some objects, such as {"toString": 1} or an array for text.
+    const isList = Array.isArray(value) && schema.fields[field] instanceof yup.ArraySchema;
+    if (isList ? value.some(isObject) : isObject(value)) {
       throw createFieldError(field, 'This value has the wrong type');
     }
     knownValues[field] = value;

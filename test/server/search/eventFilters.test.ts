@@ -139,6 +139,7 @@ test.each([
   [{ q: 'yin\0' }, 'q'],
   [{ south: 1 }, 'north'],
   [{ teacherId: '7' }, 'teacherId'],
+  [{ seriesId: ['a', 'b'] }, 'seriesId'],
   [{ cursor: 'next' }, 'cursor'],
   [{ ...BERLIN, sort: 'nearest', cursor: `x_1_${crypto.randomUUID()}` }, 'cursor'],
 ])('the query %o is refused with an error on %s', async (query, field) => {
