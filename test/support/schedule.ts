@@ -4,6 +4,9 @@ import { createEvent, createTeacher, createUser, reserveSeat, type TestUser } fr
 import { getBody } from './httpClient.ts';
 import type { TestServer } from './testServer.ts';
 
+/** Keeps each statement well within the server's statement timeout. */
+const COPY_BATCH_SIZE = 200;
+
 type EventFields = Record<string, unknown>;
 
 /** Creates a teacher and a student. `bookEvent` publishes a free event and books the student. */
@@ -30,24 +33,32 @@ export function cancelEvent(teacher: TestUser, event: YogaEvent, note?: string) 
   return getBody(teacher.post(`/events/${event.id}/cancel`, { note }));
 }
 
-/** Copies a free `event` in the UTC zone, and its bookings, to each of the next `dayCount` days. */
-export async function repeatBookingDaily(server: TestServer, event: YogaEvent, dayCount: number) {
-  await server.db.query(sql`
-    INSERT INTO events (teacher_id, created_at, updated_at, published_at, capacity, price_minor,
-      currency, status, title, type, styles, timezone, zone_label, mode, venue_name, lat, lng,
-      start_at, end_at, start_local, end_local)
-    SELECT teacher_id, created_at, updated_at, published_at, capacity, price_minor,
-      currency, status, title, type, styles, timezone, zone_label, mode, venue_name, lat, lng,
-      start_at + shift, end_at + shift,
-      left(format_instant(start_at + shift), 16), left(format_instant(end_at + shift), 16)
-    FROM events, generate_series(1, ${dayCount}::int) day, make_interval(hours => 24 * day) shift
-    WHERE id = ${event.id}`);
-  await server.db.query(sql`
+function buildCopyStatement(event: YogaEvent, firstDay: number, lastDay: number) {
+  return sql`
+    WITH copy AS (
+      INSERT INTO events (teacher_id, created_at, updated_at, published_at, capacity, price_minor,
+        currency, status, title, type, styles, timezone, zone_label, mode, venue_name, lat, lng,
+        start_at, end_at, start_local, end_local)
+      SELECT teacher_id, created_at, updated_at, published_at, capacity, price_minor,
+        currency, status, title, type, styles, timezone, zone_label, mode, venue_name, lat, lng,
+        start_at + shift, end_at + shift,
+        left(format_instant(start_at + shift), 16), left(format_instant(end_at + shift), 16)
+      FROM events, generate_series(${firstDay}::int, ${lastDay}::int) day,
+        make_interval(hours => 24 * day) shift
+      WHERE id = ${event.id}
+      RETURNING id, start_at, end_at
+    )
     INSERT INTO bookings (event_id, event_start_at, event_end_at, student_id, created_at,
       hold_expires_at, amount_minor, currency, status)
-    SELECT copy.id, copy.start_at, copy.end_at, booking.student_id, booking.created_at,
-      booking.hold_expires_at, 0, booking.currency, booking.status
-    FROM events copy, bookings booking
-    WHERE booking.event_id = ${event.id}
-      AND copy.teacher_id = ${event.teacherId} AND copy.start_at > ${event.startAt}`);
+    SELECT copy.id, copy.start_at, copy.end_at, student_id, created_at,
+      hold_expires_at, amount_minor, currency, status
+    FROM copy, bookings WHERE event_id = ${event.id}`;
+}
+
+/** Copies a free `event` in the UTC zone, and its bookings, to each of the next `dayCount` days. */
+export async function repeatBookingDaily(server: TestServer, event: YogaEvent, dayCount: number) {
+  for (let firstDay = 1; firstDay <= dayCount; firstDay += COPY_BATCH_SIZE) {
+    const lastDay = Math.min(firstDay + COPY_BATCH_SIZE - 1, dayCount);
+    await server.db.query(buildCopyStatement(event, firstDay, lastDay));
+  }
 }
