@@ -5,7 +5,6 @@ import type {
   MessageInput,
   PagedList,
   PageQuery,
-  YogaEvent,
 } from '@unfurl/contract';
 import type { HttpClient } from './httpClient';
 
@@ -31,14 +30,6 @@ export function fetchAudienceSize(
   signal: AbortSignal,
 ): Promise<AudienceSize> {
   return api.get('/messages/audience', { query: { eventId }, signal });
-}
-
-export function fetchAudienceEvents(
-  api: HttpClient,
-  cursor: string | undefined,
-  signal: AbortSignal,
-): Promise<PagedList<YogaEvent>> {
-  return api.get('/studio/events', { query: { group: 'published', cursor }, signal });
 }
 
 export function postMessage(

@@ -2,3 +2,8 @@
 export function joinParts(parts: (string | false | null | undefined)[], separator = ' · '): string {
   return parts.filter(Boolean).join(separator);
 }
+
+/** For an excerpt, where a blank line would use up one of its few lines. */
+export function removeBlankLines(text: string): string {
+  return text.replace(/\n\s*\n/g, '\n');
+}

@@ -3,6 +3,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, useTheme } from '../../theme';
 import { formatTeacherName } from '../../utils/names';
+import { removeBlankLines } from '../../utils/text';
 import { formatTimeAgo } from '../../utils/times';
 import {
   Card,
@@ -63,7 +64,7 @@ export const MessageCard = memo(function MessageCard({
               label={`For attendees of ${message.eventTitle}`}
             />
           ) : null}
-          <Text numberOfLines={4}>{message.text}</Text>
+          <Text numberOfLines={4}>{removeBlankLines(message.text)}</Text>
           {message.imageUrl ? <MessagePhoto url={message.imageUrl} /> : null}
         </Stack>
       </Touchable>

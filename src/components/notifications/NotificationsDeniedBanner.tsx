@@ -15,7 +15,7 @@ export function NotificationsDeniedBanner(): ReactElement | null {
       tone="caution"
       icon="bell-off-outline"
       title="Notifications are off"
-      message="You won’t see reminders or messages as they arrive. Changes to your bookings still come by e-mail."
+      message="You won’t get reminders or alerts. We still e-mail you about your bookings."
       action={{
         label: 'Open settings',
         onPress: () => links.openSystemSettings().catch(showErrorToast),

@@ -2,13 +2,13 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { AudienceSize, Message, MessageInput, YogaEvent } from '@unfurl/contract';
+import type { AudienceSize, Message, MessageInput } from '@unfurl/contract';
 import {
   deleteMessage,
-  fetchAudienceEvents,
   fetchAudienceSize,
   fetchMessages,
   postMessage,
@@ -37,12 +37,10 @@ export function useAudienceSize(eventId: string | null): UseQueryResult<Audience
   });
 }
 
-export function useAudienceEvents(): PagedQueryResult<YogaEvent> {
-  const api = useApi();
-  return usePagedQuery({
-    queryKey: [...queryKeys.studio, 'audienceEvents'],
-    fetchPage: ({ cursor, signal }) => fetchAudienceEvents(api, cursor, signal),
-  });
+/** Studio shows the number of messages. */
+function invalidateSentMessages(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: queryKeys.messages });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.studio });
 }
 
 export function useSendMessage(): UseMutationResult<Message, Error, MessageInput> {
@@ -53,7 +51,7 @@ export function useSendMessage(): UseMutationResult<Message, Error, MessageInput
     mutationFn: (input: MessageInput) => postMessage(api, input, getKey(input)),
     onSuccess() {
       resetKey();
-      void queryClient.invalidateQueries({ queryKey: queryKeys.messages });
+      invalidateSentMessages(queryClient);
     },
   });
 }
@@ -63,6 +61,6 @@ export function useDeleteMessage(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (messageId: string) => deleteMessage(api, messageId),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: queryKeys.messages }),
+    onSuccess: () => invalidateSentMessages(queryClient),
   });
 }

@@ -65,15 +65,15 @@ export function ComposerScreen({ navigation, route }: StackScreenProps<'Composer
       }
       footer={footer}
     >
-      <AudienceField control={control} />
       <FormTextField
         control={control}
         name="text"
         label="Message"
-        placeholder="Share a thought, an update or a change of plan"
+        placeholder="Share a thought or an update"
         multiline
         maxCharacters={MAX_MESSAGE_LENGTH}
       />
+      <AudienceField control={control} />
       <PhotoField
         variant="wide"
         label="Photo (optional)"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyView, OptionRow, Sheet, Skeleton, SkeletonGroup } from '../../../components/common';
 import { PagedListView } from '../../../components/data';
-import { useAudienceEvents } from '../../../hooks/data/useMessages';
+import { useStudioEvents } from '../../../hooks/data/useStudio';
 import { useNow } from '../../../hooks/useNow';
 import { sizes } from '../../../theme';
 import { formatEventStart } from '../../../utils/eventTimes';
@@ -19,7 +19,7 @@ interface AudienceEventSheetProps extends EventOptionsProps {
 }
 
 function EventOptions({ selectedId, onSelect }: EventOptionsProps): ReactElement {
-  const query = useAudienceEvents();
+  const query = useStudioEvents('published');
   const now = useNow();
   return (
     <PagedListView
@@ -29,6 +29,7 @@ function EventOptions({ selectedId, onSelect }: EventOptionsProps): ReactElement
       ItemSeparatorComponent={null}
       renderItem={({ item: event }) => (
         <OptionRow
+          icon="calendar-blank-outline"
           label={event.title}
           description={joinParts([
             formatEventStart(event, now),

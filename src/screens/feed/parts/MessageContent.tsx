@@ -1,26 +1,29 @@
 import type { Message } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import {
-  Card,
-  Divider,
-  FactRow,
-  Icon,
-  ListGroup,
-  ListRow,
-  Text,
-  Touchable,
-} from '../../../components/common';
+import { Card, Divider, FactRow, Icon, Text, Touchable } from '../../../components/common';
+import { EventRow, EventRowSkeleton } from '../../../components/events/EventRow';
 import { PersonRow } from '../../../components/teachers/PersonRow';
+import { useEvent } from '../../../hooks/data/useEvent';
 import { useNow } from '../../../hooks/useNow';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { formatTeacherName } from '../../../utils/names';
 import { formatDayAndTime, toWallTime } from '../../../utils/times';
 import { UncroppedPhoto } from './UncroppedPhoto';
 
+/** The message is readable without its event, so a failed request renders nothing. */
+function MessageEvent({ eventId, now }: { eventId: string; now: Date }): ReactElement | null {
+  const navigation = useStackNavigation();
+  const { data: event, isPending } = useEvent(eventId);
+  if (!event) return isPending ? <EventRowSkeleton count={1} /> : null;
+  return (
+    <EventRow event={event} now={now} onPress={() => navigation.navigate('Event', { eventId })} />
+  );
+}
+
 export function MessageContent({ message }: { message: Message }): ReactElement {
   const navigation = useStackNavigation();
   const now = useNow();
-  const { author, eventId, eventTitle } = message;
+  const { author, eventId } = message;
 
   return (
     <>
@@ -44,16 +47,7 @@ export function MessageContent({ message }: { message: Message }): ReactElement 
           text={eventId ? 'Sent to attendees only' : 'Sent to all followers'}
         />
       </Card>
-      {eventId && eventTitle ? (
-        <ListGroup>
-          <ListRow
-            icon="calendar-check"
-            label={eventTitle}
-            description="View the event"
-            onPress={() => navigation.navigate('Event', { eventId })}
-          />
-        </ListGroup>
-      ) : null}
+      {eventId ? <MessageEvent eventId={eventId} now={now} /> : null}
     </>
   );
 }

@@ -13,6 +13,7 @@ import {
 } from '../../../components/common';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { createThemedStyles } from '../../../theme';
+import { removeBlankLines } from '../../../utils/text';
 import { formatTimeAgo } from '../../../utils/times';
 
 const THUMBNAIL_SIZE = 72;
@@ -43,7 +44,7 @@ export function SentMessageCard({
           )}
           <Row gap="md" align="flex-start">
             <Stack fill>
-              <Text numberOfLines={3}>{message.text}</Text>
+              <Text numberOfLines={3}>{removeBlankLines(message.text)}</Text>
             </Stack>
             {message.imageUrl ? (
               <View style={styles.thumbnail}>
