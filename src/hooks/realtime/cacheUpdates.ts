@@ -19,6 +19,11 @@ function isSameBooking(
   );
 }
 
+/** A confirmed booking of an event that is not cached was made on another phone. */
+function hasBookingChanged(cached: YogaEvent | undefined, frame: EventUpdatedFrame): boolean {
+  return cached ? !isSameBooking(cached, frame) : frame.myBooking?.status === 'confirmed';
+}
+
 /** An empty Feed has no reading position to keep, so it is refetched instead. */
 function announcePost(queryClient: QueryClient, itemKey: string): QueryKey[] {
   if (getCachedFeedItems(queryClient).length === 0) return [queryKeys.feed];
@@ -57,8 +62,8 @@ export function applyEventUpdate(
     if (frame.following) staleKeys.push(queryKeys.feed);
     if (frame.myBooking || isOwnEvent) staleKeys.push(queryKeys.schedule);
   }
-  // Feed shows an event's messages only while the booking is confirmed.
-  if (cached && !isSameBooking(cached, frame)) {
+  if (hasBookingChanged(cached, frame)) {
+    // Feed shows an event's messages only while the booking is confirmed.
     staleKeys.push(detailKey, queryKeys.booking, queryKeys.schedule, queryKeys.feed);
   }
 

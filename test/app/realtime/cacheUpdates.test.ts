@@ -54,6 +54,12 @@ test("a change to the user's booking refetches Schedule", () => {
   expect(applyFrame({ myBooking })).toContain(queryKeys.schedule);
 });
 
+test('a booking made on another phone refetches Schedule', () => {
+  const myBooking = { id: 'booking', status: 'confirmed', refundStatus: null };
+
+  expect(applyFrame({ eventId: 'uncached', myBooking })).toContain(queryKeys.schedule);
+});
+
 test('a new message refetches Feed only when Feed is empty', () => {
   const frame = { messageId: 'message', authorId: 'teacher' };
   expect(applyMessageCreation(queryClient, 'student', frame)).not.toContain(queryKeys.feed);
