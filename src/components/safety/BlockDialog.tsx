@@ -12,7 +12,7 @@ const TEXTS = {
     verb: 'Block',
     result: 'blocked',
     message:
-      'You’ll stop following each other, they won’t appear in your Feed or Discover, and they can’t book any event you teach. Bookings already made stay as they are. We won’t tell them.',
+      'They’ll leave your Feed and Discover, and can’t follow you or book with you. Existing bookings stay. We won’t tell them.',
   },
   unblock: {
     verb: 'Unblock',

@@ -14,6 +14,8 @@ svg.cover {
 a.button {
   position: sticky;
   bottom: 16px;
+  /* Hides the content that scrolls behind the button. */
+  box-shadow: 0 0 0 16px var(--surface);
 }
 div.avatar {
   display: grid;

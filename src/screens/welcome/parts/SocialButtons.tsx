@@ -42,7 +42,7 @@ export function SocialButtons({
       <LabelledDivider label="or" />
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       {isFinishing ? (
-        <Button label="Signing you in" variant="outline" busy />
+        <Button label="Signing you in" variant="outline" compact busy />
       ) : (
         providers.map(provider => (
           <Button
@@ -50,6 +50,7 @@ export function SocialButtons({
             label={`Continue with ${provider.name}`}
             icon={PROVIDER_ICONS[provider.id] ?? 'account-key-outline'}
             variant="outline"
+            compact
             busy={provider.id === startingProviderId}
             onPress={() => startSignIn(provider)}
           />
