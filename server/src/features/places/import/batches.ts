@@ -1,5 +1,5 @@
-// Small enough that a batch does not noticeably block the event loop of a serving process.
-const BATCH_SIZE = 1000;
+// A serving process loads the gazetteer, so a batch must take little memory and event loop time.
+const BATCH_SIZE = 250;
 
 export async function* splitIntoBatches<Item>(items: AsyncIterable<Item>): AsyncGenerator<Item[]> {
   let batch: Item[] = [];
