@@ -1,4 +1,4 @@
-import { createEvent, createTeacher } from '../../support/factories.ts';
+import { createEvent, createTeacher, createUser } from '../../support/factories.ts';
 import { createAttendee, createFollower, messageFollowers } from '../../support/messages.ts';
 import { waitForStableRender } from '../support/accessibility.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -93,4 +93,20 @@ test('an open message says so when its author deletes it', async ({ server, page
   await teacher.delete(`/messages/${messages[7].id}`);
 
   await expect(page.getByText('No longer available')).toBeVisible();
+});
+
+test('Event detail stays current for someone who does not follow the teacher', async ({
+  server,
+  page,
+  openApp,
+}) => {
+  const teacher = await createTeacher(server);
+  const event = await createEvent(teacher, { capacity: 1 });
+  const { waitForFrame } = recordSocketFrames(page);
+  await openApp(await createUser(server), { link: `unfurl://events/${event.id}` });
+  await page.getByRole('button', { name: 'Reserve' }).waitFor();
+  await waitForFrame('ready');
+  await createAttendee(teacher, event);
+
+  await expect(page.getByRole('button', { name: 'Full' })).toBeDisabled();
 });
