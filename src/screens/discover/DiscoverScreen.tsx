@@ -56,6 +56,7 @@ export function DiscoverScreen(): ReactElement {
         onEndSearch={endSearch}
       >
         <FilterChipRail
+          view={view}
           criteria={criteria}
           onChange={showResults}
           onPlaceChange={place => applyChanges({ place })}

@@ -55,7 +55,7 @@ export function TeacherScreen({
         <EmptyView
           icon="account-off-outline"
           title="No longer teaching here"
-          message="This teacher has left Unfurl or is taking a break."
+          message="They have left, or are taking a break."
           action={{
             label: 'Find another teacher',
             onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),

@@ -19,6 +19,11 @@ interface ListProps<Item> {
   onRefresh?: () => void;
 }
 
+interface EventListProps extends ListProps<YogaEvent> {
+  /** Replaces each row's line with the teacher and the location. */
+  formatDetail?: (event: YogaEvent) => string;
+}
+
 function getItemId(item: { id: string }): string {
   return item.id;
 }
@@ -32,8 +37,9 @@ function useScrollReset<Item>(resetKey?: string): RefObject<FlashListRef<Item> |
 export function PagedEventList({
   header,
   scrollResetKey,
+  formatDetail,
   ...listProps
-}: ListProps<YogaEvent>): ReactElement {
+}: EventListProps): ReactElement {
   const now = useNow();
   const { openEvent } = useResultNavigation();
   const listRef = useScrollReset<YogaEvent>(scrollResetKey);
@@ -43,7 +49,9 @@ export function PagedEventList({
       listRef={listRef}
       data={listProps.query.data}
       keyExtractor={getItemId}
-      renderItem={({ item }) => <EventRow event={item} now={now} onPress={openEvent} />}
+      renderItem={({ item }) => (
+        <EventRow event={item} now={now} detail={formatDetail?.(item)} onPress={openEvent} />
+      )}
       ListHeaderComponent={header}
       skeleton={<EventRowSkeleton />}
     />

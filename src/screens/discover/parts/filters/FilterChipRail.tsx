@@ -6,18 +6,20 @@ import { PlaceSheet } from '../../../../components/places/PlaceSheet';
 import { joinParts } from '../../../../utils/text';
 import { DEFAULT_FILTERS, listActiveFilters, type FilterName } from '../../search/filters';
 import { FILTER_TITLES, formatFilterValues } from '../../search/labels';
-import type { SearchPartProps } from '../discoverView';
+import type { DiscoverView, SearchPartProps } from '../discoverView';
 import { FilterSheet } from './FilterSheet';
 
 const CHIP_FILTERS = ['dates', 'styles', 'types'] as const;
 const CHIP_FILTERS_WITH_PLACE = ['radiusKm', ...CHIP_FILTERS, 'sort'] as const;
 
 interface FilterChipRailProps extends SearchPartProps {
+  view: DiscoverView;
   onPlaceChange: (place: NamedPoint | null) => void;
 }
 
 /** Active filters come first, so that they are visible without scrolling. */
 export function FilterChipRail({
+  view,
   criteria,
   onChange,
   onPlaceChange,
@@ -35,6 +37,11 @@ export function FilterChipRail({
     Keyboard.dismiss();
     setEditedFilter(name);
     setOpenSheet('filters');
+  }
+
+  function editPlace(): void {
+    Keyboard.dismiss();
+    setOpenSheet('place');
   }
 
   function renderChip(name: keyof typeof valueLabels): ReactElement {
@@ -65,7 +72,7 @@ export function FilterChipRail({
           label={placeName}
           aria-label={`Place: ${placeName}`}
           trailingIcon="chevron-down"
-          onPress={() => setOpenSheet('place')}
+          onPress={editPlace}
         />
         {chipFilters.filter(name => !activeFilters.includes(name)).map(renderChip)}
         <Chip
@@ -94,6 +101,7 @@ export function FilterChipRail({
       />
       <FilterSheet
         visible={openSheet === 'filters'}
+        view={view}
         editedFilter={editedFilter}
         criteria={criteria}
         onChange={onChange}

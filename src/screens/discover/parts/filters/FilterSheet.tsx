@@ -5,28 +5,26 @@ import { useEventCount } from '../../../../hooks/data/useSearch';
 import { DEFAULT_FILTERS, type FilterChanges, type FilterName } from '../../search/filters';
 import { FILTER_TITLES, formatEventCount } from '../../search/labels';
 import { buildEventQuery, type SearchCriteria } from '../../search/queries';
-import type { SearchPartProps } from '../discoverView';
+import type { DiscoverView, SearchPartProps } from '../discoverView';
 import { FilterControl } from './FilterControl';
 
 interface FilterSheetProps extends SearchPartProps {
   visible: boolean;
+  view: DiscoverView;
   editedFilter: FilterName | 'all';
   onClose: () => void;
 }
 
-interface ApplyButtonProps {
+interface ShowEventsButtonProps {
   criteria: SearchCriteria;
   onPress: () => void;
 }
 
-function ApplyButton({ criteria, onPress }: ApplyButtonProps): ReactElement {
+function ShowEventsButton({ criteria, onPress }: ShowEventsButtonProps): ReactElement {
   const { data: eventCount } = useEventCount(buildEventQuery(criteria));
-  return (
-    <Button
-      label={`Show ${eventCount ? formatEventCount(eventCount) : 'events'}`}
-      onPress={onPress}
-    />
-  );
+  const countLabel = eventCount ? formatEventCount(eventCount) : 'events';
+  const label = eventCount?.count === 0 ? 'Apply (no events match)' : `Show ${countLabel}`;
+  return <Button label={label} onPress={onPress} />;
 }
 
 function AllFilterFields(props: SearchPartProps): ReactElement {
@@ -62,6 +60,7 @@ function AllFilterFields(props: SearchPartProps): ReactElement {
 /** Edits a draft of one filter or of all. Closing it without the footer button discards the draft. */
 export function FilterSheet({
   visible,
+  view,
   editedFilter,
   criteria,
   onChange,
@@ -90,7 +89,13 @@ export function FilterSheet({
         label: isEditingAll ? 'Clear all' : 'Reset',
         onPress: () => draftProps.onChange(resetChanges),
       }}
-      footer={<ApplyButton criteria={draftProps.criteria} onPress={applyDraft} />}
+      footer={
+        view === 'teachers' ? (
+          <Button label="Show teachers" onPress={applyDraft} />
+        ) : (
+          <ShowEventsButton criteria={draftProps.criteria} onPress={applyDraft} />
+        )
+      }
       onClose={onClose}
       onClosed={() => setDraftChanges({})}
     >

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, IconDisc, Row, SectionHeader, Stack, Text } from '../../../../components/common';
 import { useEventSearch } from '../../../../hooks/data/useSearch';
 import { sizes, spacing } from '../../../../theme';
+import { formatEventLocation } from '../../../../utils/eventLabels';
 import { PagedEventList } from '../PagedLists';
 import { RecentMessages } from './RecentMessages';
 import { TeacherIdentity } from './TeacherIdentity';
@@ -36,6 +37,7 @@ export function TeacherContent({ teacher, onRefresh }: TeacherContentProps): Rea
   return (
     <PagedEventList
       query={eventsQuery}
+      formatDetail={formatEventLocation}
       header={
         <Stack gap="xl" style={styles.header}>
           <TeacherIdentity teacher={teacher} />

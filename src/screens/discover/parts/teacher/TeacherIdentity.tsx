@@ -1,11 +1,10 @@
 import type { Teacher } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
   Card,
   FactRow,
-  Row,
   Skeleton,
   SkeletonGroup,
   Stack,
@@ -31,10 +30,10 @@ export function TeacherIdentity({ teacher }: { teacher: Teacher }): ReactElement
           <Text role="heading" variant="title" color="brand" align="center">
             {name}
           </Text>
-          <Row wrap gap="xs" justify="center" style={styles.facts}>
+          <View style={styles.facts}>
             <FactRow icon="map-marker-outline" text={teacher.primaryCity} />
             <FactRow icon="account-heart-outline" text={formatCount(followerCount, 'follower')} />
-          </Row>
+          </View>
         </Stack>
       </Stack>
       <StyleTagList yogaStyles={teacher.styles} maxCount={teacher.styles.length} centered />
@@ -64,6 +63,11 @@ export function TeacherSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   texts: { alignSelf: 'stretch' },
-  facts: { columnGap: spacing.lg },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.gutter,
+  },
   skeleton: { padding: spacing.gutter },
 });
