@@ -43,12 +43,14 @@ function createTownLabels(map: Map, towns: NamedPoint[]): Marker[] {
   const occupiedBoxes = listMarkerBoxes(map);
   const isFree = (box: Bounds): boolean =>
     viewport.contains(box) && !occupiedBoxes.some(other => other.overlaps(box));
+  const largestTown = towns.find(town => map.getBounds().contains(town));
   const labels: Marker[] = [];
 
   for (const town of towns) {
     const isMajor = labels.length < MAJOR_LABEL_COUNT;
     const halfSize = point((town.name.length * CHARACTER_WIDTH + LABEL_MARGIN) / 2, LABEL_MARGIN);
-    const box = (isMajor ? [0, LABEL_OFFSET, -LABEL_OFFSET] : [0])
+    // Only the largest town's label may move, because a moved label misstates the position.
+    const box = (town === largestTown ? [0, LABEL_OFFSET, -LABEL_OFFSET] : [0])
       .map(offset => map.latLngToContainerPoint(town).add([0, offset]))
       .map(center => bounds(center.subtract(halfSize), center.add(halfSize)))
       .find(isFree);
