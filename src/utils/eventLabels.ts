@@ -1,7 +1,11 @@
-import type { YogaEvent } from '@unfurl/contract';
+import { EVENT_TYPE_LABELS, type YogaEvent } from '@unfurl/contract';
 import type { IconName } from '../theme';
 import { formatCount } from './numbers';
 import { joinParts } from './text';
+
+export function formatEventType(event: Pick<YogaEvent, 'type'>): string {
+  return event.type === 'other' ? 'Event' : EVENT_TYPE_LABELS[event.type];
+}
 
 /** "Online", or the public part of the venue, such as "Lotus Loft, Berlin". */
 export function formatEventLocation(

@@ -1,8 +1,11 @@
-import { EVENT_TYPE_LABELS } from '@unfurl/contract';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
-import { formatEventLocation, getEventLocationIcon } from '../../utils/eventLabels';
+import {
+  formatEventLocation,
+  formatEventType,
+  getEventLocationIcon,
+} from '../../utils/eventLabels';
 import { formatEventDuration, formatEventStart } from '../../utils/eventTimes';
 import { formatTeacherName } from '../../utils/names';
 import { formatPrice } from '../../utils/numbers';
@@ -37,7 +40,7 @@ export const EventCard = memo(function EventCard({
   event,
   now,
   onPress,
-  coverLabel = event.type === 'other' ? 'Event' : EVENT_TYPE_LABELS[event.type],
+  coverLabel = formatEventType(event),
   coverHeight = COVER_HEIGHT,
   timeLabel = joinParts([formatEventStart(event, now), formatEventDuration(event)]),
   summary = (

@@ -1,9 +1,10 @@
-import { EVENT_TYPE_LABELS, type YogaEvent } from '@unfurl/contract';
+import type { YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { Row, Stack, StatusPill, Text } from '../../../components/common';
 import { StyleTag } from '../../../components/styles/StyleTag';
 import { PersonRow } from '../../../components/teachers/PersonRow';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { formatEventType } from '../../../utils/eventLabels';
 import { formatTeacherName } from '../../../utils/names';
 
 export function EventHeading({ event }: { event: YogaEvent }): ReactElement {
@@ -13,11 +14,7 @@ export function EventHeading({ event }: { event: YogaEvent }): ReactElement {
   return (
     <Stack>
       <Row wrap gap="xs">
-        <StatusPill
-          label={event.type === 'other' ? 'Event' : EVENT_TYPE_LABELS[event.type]}
-          tone="neutral"
-          solid
-        />
+        <StatusPill label={formatEventType(event)} tone="neutral" solid />
         {event.styles.map(yogaStyle => (
           <StyleTag key={yogaStyle} yogaStyle={yogaStyle} />
         ))}

@@ -1,9 +1,8 @@
-import type { BookingEndReason, EventSnapshot, YogaEvent } from '@unfurl/contract';
+import type { BookingEndReason } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components/common';
 import { RefundNotice } from '../../../components/payments/RefundNotice';
-import { formatEventDay, formatEventTimeRange } from '../../../utils/eventTimes';
-import { joinParts } from '../../../utils/text';
+import { formatEventMove } from '../../../utils/eventMoves';
 import type { EventPartProps } from './eventPartProps';
 
 const END_REASON_MESSAGES: Partial<Record<BookingEndReason, string>> = {
@@ -12,19 +11,6 @@ const END_REASON_MESSAGES: Partial<Record<BookingEndReason, string>> = {
   payment_failed: 'Your payment didn’t go through, so you aren’t booked.',
   hold_expired: 'The time to pay ran out, so you aren’t booked.',
 };
-
-function formatSnapshot(snapshot: EventSnapshot, now: Date): string {
-  const location = snapshot.mode === 'online' ? 'online' : snapshot.venueName;
-  return joinParts([formatEventDay(snapshot, now), formatEventTimeRange(snapshot), location], ', ');
-}
-
-function formatMove(previous: EventSnapshot, event: YogaEvent, now: Date): string {
-  const previousText = formatSnapshot(previous, now);
-  const currentText = formatSnapshot(event, now);
-  if (previousText !== currentText) return `Was: ${previousText}\nNow: ${currentText}`;
-  // A snapshot omits the link and the address, so one of those has changed.
-  return event.mode === 'online' ? 'It has a new link.' : `It has a new address: ${event.address}`;
-}
 
 /** What has happened to the event and to the viewer's booking of it. */
 export function EventNotices({ event, state, now }: EventPartProps): ReactElement {
@@ -51,7 +37,7 @@ export function EventNotices({ event, state, now }: EventPartProps): ReactElemen
           tone="caution"
           icon="calendar-arrow-right"
           title="Changed since you booked"
-          message={formatMove(booking.movedFrom, event, now)}
+          message={formatEventMove(booking.movedFrom, event, now)}
         />
       )}
       {endMessage && !isCancelled ? <Banner message={endMessage} /> : null}

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Stack, Text } from '../../../components/common';
 import { formatPrice } from '../../../utils/numbers';
+import { formatBookedCount } from '../../../utils/studioLabels';
 import { formatCountdown } from '../../../utils/times';
 import type { EventPartProps } from './eventPartProps';
 
 function formatCaption({ event, state, now }: EventPartProps): string | null {
-  if (state === 'manage') return `${event.bookedCount} of ${event.capacity} booked`;
+  if (state === 'manage') return formatBookedCount(event);
   if (state === 'booked') return 'Too late to cancel';
   if (state === 'held' && event.myBooking) {
     return `Held for ${formatCountdown(event.myBooking.holdExpiresAt, now)}`;

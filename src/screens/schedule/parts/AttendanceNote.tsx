@@ -2,6 +2,7 @@ import type { RefundStatus, YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { Text } from '../../../components/common';
 import { formatEventDuration } from '../../../utils/eventTimes';
+import { formatBookedCount } from '../../../utils/studioLabels';
 
 const REFUND_LABELS: Record<RefundStatus, string> = {
   pending: 'Refund on its way',
@@ -15,7 +16,7 @@ const REFUND_LABELS: Record<RefundStatus, string> = {
 
 function formatNote(event: YogaEvent): string {
   const booking = event.myBooking;
-  if (!booking) return `${event.bookedCount} of ${event.capacity} booked`;
+  if (!booking) return formatBookedCount(event);
   return booking.refund ? REFUND_LABELS[booking.refund.status] : formatEventDuration(event);
 }
 

@@ -29,7 +29,7 @@ export function SubscriptionActions({
         <ListRow
           icon="link-variant"
           label="Share the link"
-          description="For another calendar app or a computer"
+          description="For any other calendar app"
           onPress={() =>
             sharing.shareLink({ title: 'My Unfurl schedule', url }).catch(showErrorToast)
           }
