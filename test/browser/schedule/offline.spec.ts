@@ -1,6 +1,7 @@
 import { createEvent, createUser } from '../../support/factories.ts';
 import { repeatBookingDaily } from '../../support/schedule.ts';
 import {
+  deliverLink,
   openTab,
   readStoredText,
   restartApp,
@@ -33,10 +34,11 @@ function blockRequests(page, urlPrefix) {
 
 test('a booking is readable after an offline cold start, though Schedule was never opened', async ({
   scenario,
-  openEvent,
+  openApp,
 }) => {
   const event = await createEvent(scenario.teacher, { mode: 'online' });
-  const page = await openEvent(scenario.student, event);
+  const page = await openApp(scenario.student);
+  await deliverLink(page, `unfurl://events/${event.id}`);
   await getButton(page, 'Reserve').click();
   await getButton(page, 'Confirm booking').click();
 
