@@ -12,6 +12,10 @@ const SUCCESS_MESSAGES = {
   saveChanges: 'Changes saved',
 };
 
+// After a publish request that succeeded although its response was lost.
+const ALREADY_PUBLISHED_MESSAGE =
+  'Already published. Your edits are saved, apart from any change to the weekly repeat.';
+
 export type EditorAction = keyof typeof SUCCESS_MESSAGES;
 
 interface SubmissionOptions {
@@ -50,11 +54,12 @@ export function useEventSubmission({
     setError(null);
     setPendingAction(action);
     try {
-      const { id } = await saving.mutateAsync({ input, scope });
+      const { id, status } = await saving.mutateAsync({ input, scope });
       // The draft is stored even if publishing fails, so closing the editor no longer loses it.
       form.reset(submittedValues, { keepValues: true, keepIsSubmitted: true });
       if (action === 'publish') await publishing.mutateAsync(id);
-      showToast(SUCCESS_MESSAGES[action]);
+      const wasAlreadyPublished = status === 'published' && action !== 'saveChanges';
+      showToast(wasAlreadyPublished ? ALREADY_PUBLISHED_MESSAGE : SUCCESS_MESSAGES[action]);
       onSuccess(id);
     } catch (requestError) {
       if (applyFieldErrors(requestError, form, FORM_FIELD_NAMES)) onFieldErrors();
