@@ -19,7 +19,7 @@ import { useStudioEvents, useStudioSummary } from '../../hooks/data/useStudio';
 import { useNow } from '../../hooks/useNow';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { createThemedStyles } from '../../theme';
-import { formatCount } from '../../utils/numbers';
+import { formatCount, formatNumber } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 import { EmptyEventGroup } from './parts/EmptyEventGroup';
 import { OwnEventRow } from './parts/OwnEventRow';
@@ -34,7 +34,7 @@ const GROUP_OPTIONS: Option<StudioEventGroup>[] = [
 function formatSubtitle(summary: StudioSummary | undefined): string {
   if (!summary?.upcomingEventCount) return 'Your classes and students';
   return joinParts([
-    formatCount(summary.upcomingEventCount, 'upcoming event'),
+    `${formatNumber(summary.upcomingEventCount)} upcoming`,
     formatCount(summary.upcomingBookingCount, 'booking'),
   ]);
 }
@@ -71,7 +71,7 @@ export function StudioScreen(): ReactElement {
             subtitle={formatSubtitle(summary)}
             actions={
               <IconButton
-                icon="square-edit-outline"
+                icon="message-plus-outline"
                 label="New message"
                 onPress={() => navigation.navigate('Composer')}
               />

@@ -32,7 +32,9 @@ interface EventFormProps {
 
 export function EventForm({ title, event, initialValues }: EventFormProps): ReactElement {
   const navigation = useStackNavigation();
-  const limits = getEditLimits(event, useNow());
+  const now = useNow();
+  // Read once: a field that locked after it was edited could not be changed back.
+  const [limits] = useState(() => getEditLimits(event, now));
   const form = useEventForm(initialValues);
   const { scrollRef, contentRef, fieldViews, scrollToFirstError } = useErrorScroll(form);
   const [isUploading, setIsUploading] = useState(false);
@@ -57,7 +59,7 @@ export function EventForm({ title, event, initialValues }: EventFormProps): Reac
     Keyboard.dismiss();
     void form.handleSubmit(input => {
       const needsConfirmation =
-        event?.status === 'published' && (event.seriesId !== null || isEventMove(event, input));
+        event && limits.isPublished && (event.seriesId !== null || isEventMove(event, input));
       if (needsConfirmation) setConfirmation({ input, isOpen: true });
       else void submission.submitEvent(action, input);
     }, scrollToFirstError)();

@@ -34,7 +34,7 @@ function VenueNotice({ status, matchName }: VenueNoticeProps): ReactElement {
           tone="caution"
           icon="map-marker-question-outline"
           title={hasMap ? 'Place the pin' : 'Approximate location'}
-          message={`We found ${matchName}, but not the building. ${hasMap ? 'Tap the map where students should go.' : 'You can still publish: students get the address as you typed it.'}`}
+          message={`We found ${matchName}, but not the building. ${hasMap ? 'Tap the map to mark the door.' : 'You can still publish: students get the address as you typed it.'}`}
         />
       );
     case 'unmatched':

@@ -4,7 +4,7 @@ import { ListGroup, ListRow } from '../../../components/common';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { isEventEditable } from '../../../utils/eventEdits';
-import { CancelEventDialog } from './CancelEventDialog';
+import { CancelEventSheet } from './CancelEventSheet';
 import { DeleteDraftDialog } from './DeleteDraftDialog';
 
 export function EventActionList({ event, now }: { event: YogaEvent; now: Date }): ReactElement {
@@ -14,7 +14,8 @@ export function EventActionList({ event, now }: { event: YogaEvent; now: Date })
   const params = { eventId: event.id };
   const wasPublished = event.publishedAt !== null;
   const isEditable = isEventEditable(event, now);
-  const RemovalDialog = wasPublished ? CancelEventDialog : DeleteDraftDialog;
+  const hasPrivateLocation = event.addressPrivate || event.mode === 'online';
+  const RemovalDialog = wasPublished ? CancelEventSheet : DeleteDraftDialog;
 
   return (
     <>
@@ -36,6 +37,7 @@ export function EventActionList({ event, now }: { event: YogaEvent; now: Date })
         <ListRow
           icon="eye-outline"
           label="View as a student"
+          description={hasPrivateLocation ? 'As one who has booked' : undefined}
           onPress={() => navigation.push('Event', params)}
         />
         {isEditable && (

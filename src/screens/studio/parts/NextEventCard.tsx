@@ -1,15 +1,23 @@
 import type { YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { Button, Card, Row, Stack, StatusPill, Text, Touchable } from '../../../components/common';
+import {
+  Button,
+  Card,
+  FactRow,
+  Row,
+  Stack,
+  StatusPill,
+  Text,
+  Touchable,
+} from '../../../components/common';
 import { EventThumbnail } from '../../../components/events/EventCover';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
-import { formatEventLocation } from '../../../utils/eventLabels';
+import { formatEventLocation, getEventLocationIcon } from '../../../utils/eventLabels';
 import { formatEventProgress } from '../../../utils/eventProgress';
 import { formatEventStart } from '../../../utils/eventTimes';
-import { joinParts } from '../../../utils/text';
 import { CapacityBar } from './CapacityBar';
 
-const THUMBNAIL_SIZE = 64;
+const THUMBNAIL_SIZE = 72;
 
 export function NextEventCard({ event, now }: { event: YogaEvent; now: Date }): ReactElement {
   const navigation = useStackNavigation();
@@ -29,9 +37,12 @@ export function NextEventCard({ event, now }: { event: YogaEvent; now: Date }): 
             <Text variant="heading" numberOfLines={2}>
               {event.title}
             </Text>
-            <Text variant="detail" color="inkMuted" numberOfLines={2}>
-              {joinParts([formatEventStart(event, now), formatEventLocation(event)])}
-            </Text>
+            <FactRow icon="clock-outline" text={formatEventStart(event, now)} />
+            <FactRow
+              icon={getEventLocationIcon(event)}
+              text={formatEventLocation(event)}
+              numberOfLines={1}
+            />
           </Stack>
         </Row>
       </Touchable>

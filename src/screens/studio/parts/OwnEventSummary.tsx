@@ -20,17 +20,11 @@ import { formatPrice } from '../../../utils/numbers';
 import { getWallDate } from '../../../utils/times';
 import { CapacityBar } from './CapacityBar';
 
-const THUMBNAIL_SIZE = 72;
+const THUMBNAIL_SIZE = 56;
 
 function BookingState({ event }: { event: YogaEvent }): ReactElement {
   if (event.publishedAt === null) {
-    return (
-      <Banner
-        tone="neutral"
-        icon="eye-off-outline"
-        message="Only you can see this until you publish it."
-      />
-    );
+    return <Banner tone="neutral" icon="eye-off-outline" message="Only you can see this draft." />;
   }
   if (event.status === 'cancelled') {
     return (
@@ -54,7 +48,7 @@ export function OwnEventSummary({ event, now }: { event: YogaEvent; now: Date })
   const { data: series } = useEventStats(event.id, 'following');
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <EventThumbnail event={event} size={THUMBNAIL_SIZE} />
         <Stack fill gap="xs" align="flex-start">
           <EventBadge event={event} now={now} fallback={<StatusPill label="Published" />} />
@@ -64,10 +58,8 @@ export function OwnEventSummary({ event, now }: { event: YogaEvent; now: Date })
         </Stack>
       </Row>
       <Stack gap="sm">
-        <FactRow
-          icon="clock-outline"
-          text={`${formatEventDay(event, now)}, ${formatEventTimeRange(event)}`}
-        />
+        <FactRow icon="calendar-blank-outline" text={formatEventDay(event, now, 'long')} />
+        <FactRow icon="clock-outline" text={formatEventTimeRange(event)} />
         {series && series.eventCount > 1 && (
           <FactRow
             icon="repeat"

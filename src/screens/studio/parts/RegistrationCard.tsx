@@ -5,11 +5,12 @@ import {
   type Registration,
 } from '@unfurl/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, StatusPill, Text, Touchable } from '../../../components/common';
 import { RefundActions } from '../../../components/payments/RefundActions';
 import { RefundNotice } from '../../../components/payments/RefundNotice';
 import { PersonRow } from '../../../components/teachers/PersonRow';
-import type { Tone } from '../../../theme';
+import { spacing, type Tone } from '../../../theme';
 
 const STATUS_TONES: Record<Registration['status'], Tone> = {
   confirmed: 'brand',
@@ -28,7 +29,7 @@ interface RegistrationCardProps {
 function RegistrationStatus({ registration }: { registration: Registration }): ReactElement {
   const { status, checkedIn, amountMinor, currency } = registration;
   return (
-    <Row wrap>
+    <Row wrap style={styles.status}>
       <StatusPill
         label={checkedIn ? 'Checked in' : formatRegistrationStatus(registration)}
         tone={STATUS_TONES[status]}
@@ -88,3 +89,5 @@ export function RegistrationCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ status: { marginTop: spacing.xxs } });

@@ -24,7 +24,7 @@ import type { EventDialogProps } from './eventDialogProps';
 import { ImpactNotice } from './ImpactNotice';
 import { ScopeOptions } from './ScopeOptions';
 
-export function CancelEventDialog({ event, visible, onClose }: EventDialogProps): ReactElement {
+export function CancelEventSheet({ event, visible, onClose }: EventDialogProps): ReactElement {
   const { control, handleSubmit } = useForm<EventCancellation>({
     resolver: yupResolver(eventCancellationSchema),
     defaultValues: { scope: 'single', note: '' },
