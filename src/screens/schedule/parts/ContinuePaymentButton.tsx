@@ -13,7 +13,7 @@ export function ContinuePaymentButton({ hold }: { hold: Booking }): ReactElement
   const now = useNow(millisecondsInSecond);
   return (
     <Button
-      label={`Continue payment · ${formatCountdown(hold.holdExpiresAt, now)}`}
+      label={`Continue payment · ${formatCountdown(hold.holdExpiresAt, now)} left`}
       variant="secondary"
       compact
       disabled={isOffline}
