@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test, vi } from 'vitest';
 import { createPaymentReconciler } from '../../../server/src/features/payments/paymentReconciler.ts';
 import { sweepPayments } from '../../../server/src/features/payments/sweepPayments.ts';
 import { auditBookings, auditInvariants } from '../../support/auditBookings.ts';
@@ -12,6 +12,9 @@ import { BookingModel } from './bookingModel.ts';
 
 const CAPACITY = 2;
 const STUDENT_COUNT = 4;
+
+// Each property runs hundreds of commands, and shrinking a failure runs many more.
+vi.setConfig({ testTimeout: 300_000 });
 
 const server = setUpTestServer();
 let teacher;
