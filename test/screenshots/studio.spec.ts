@@ -103,7 +103,11 @@ test('Managing an event', async ({ server, openApp }) => {
   await openTab(page, 'Drafts');
   await openOwnEvent(page, 'Spring weekend');
   await captureScreen(page, 'manage-draft');
-  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Delete draft');
+  await pressDialogButton(page, 'Delete draft');
+  await expect(page.getByText('No drafts')).toBeVisible();
+  await captureScreen(page, 'studio-no-drafts');
 
   await openOwnEvent(page, event.title);
   await expect(page.getByText('Weekly until')).toBeVisible();
