@@ -71,7 +71,7 @@ export function LeafletMap({
       trackResize: false,
       worldCopyJump: true,
     });
-    control.scale({ imperial: false, maxWidth: 80 }).addTo(newMap);
+    control.scale({ imperial: false, maxWidth: 130 }).addTo(newMap);
     newMap.on('click', event => handleClick(event));
     setMap(newMap);
     return () => void newMap.remove();
