@@ -109,9 +109,9 @@ export type EventPinsQuery = yup.InferType<typeof eventPinsQuerySchema>;
 
 /** One venue or a cluster of venues. Every match in the viewport belongs to exactly one pin. */
 export interface EventPin extends GeoPoint {
-  /** A weekly series counts once. */
+  /** A weekly series counts once at each of its venues. */
   count: number;
-  /** The most frequent first style among the pin's events. */
+  /** The dominant first style of the pin's events. */
   style: YogaStyle;
   /**
    * `GET /events` with these bounds and the same filters lists exactly the pin's events. For a

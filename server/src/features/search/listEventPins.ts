@@ -13,20 +13,23 @@ export async function listEventPins(
 ): Promise<PagedList<EventPin>> {
   const tileSize = computeTileSize(query);
   const { rows } = await searchWithCorrection(db, query.q, text => {
-    const { condition, startsAfter } = createEventCriteria(viewer, query, text);
+    const { condition, startsAfter, startsBefore } = createEventCriteria(viewer, query, text);
+    // `venues` groups in the order of the position index, so the matches are never sorted.
     return db.query<EventGroup>(sql`
-      WITH tile_series AS (
-        SELECT floor(lat / ${tileSize.lat}) AS tile_row, floor(lng / ${tileSize.lng}) AS tile_column,
-          min(first_style_index) AS style_index,
-          max(lat) AS north, min(lat) AS south, max(lng) AS east, min(lng) AS west
-        FROM event_listings WHERE start_at > ${startsAfter} AND ${condition}
-        GROUP BY coalesce(series_id, event_id), tile_row, tile_column
+      WITH venues AS (
+        SELECT lat, lng,
+          floor(lat / ${tileSize.lat}) AS tile_row, floor(lng / ${tileSize.lng}) AS tile_column,
+          mode() WITHIN GROUP (ORDER BY first_style_index) AS style_index,
+          count(DISTINCT series_id) + count(*) FILTER (WHERE series_id IS NULL) AS event_count
+        FROM event_listings
+        WHERE start_at > ${startsAfter} AND start_at < ${startsBefore} AND ${condition}
+        GROUP BY type_index, lat, lng
       )
       SELECT concat(tile_row, ' ', tile_column) AS "tileKey",
         (list_yoga_styles())[style_index] AS style,
-        count(*)::int AS count, avg(north) AS lat, avg(east) AS lng,
-        max(north) AS north, min(south) AS south, max(east) AS east, min(west) AS west
-      FROM tile_series GROUP BY tile_row, tile_column, style_index
+        sum(event_count)::int AS count, avg(lat) AS lat, avg(lng) AS lng,
+        max(lat) AS north, min(lat) AS south, max(lng) AS east, min(lng) AS west
+      FROM venues GROUP BY tile_row, tile_column, style_index
       ORDER BY tile_row, tile_column`);
   });
   return { items: clusterEventGroups(rows, tileSize), nextCursor: null };
