@@ -25,3 +25,12 @@ export function lockEvents(
     FROM unnest(${eventIds.toSorted()}::uuid[]) AS id, lock_event(id, ${now}) seats
     WHERE seats.event_id IS NOT NULL`);
 }
+
+/** Serialises following and blocking between two users, so that no follow outlives a block. */
+export async function lockUserPair(
+  transaction: Queryable,
+  userIds: [string, string],
+): Promise<void> {
+  await transaction.query(sql`
+    SELECT pg_advisory_xact_lock(hashtextextended(${userIds.toSorted().join()}, 0))`);
+}

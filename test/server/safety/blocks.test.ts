@@ -117,3 +117,14 @@ test('users cannot block themselves', async () => {
 test('blocking an unknown user is a 404', async () => {
   expect((await student.post('/blocks', { userId: randomUUID() })).status).toBe(404);
 });
+
+test('a follow that races a block does not outlive it', async () => {
+  const students = await Promise.all(Array.from({ length: 15 }, () => createUser(server)));
+  for (const racingStudent of students) {
+    await Promise.all([
+      blockUser(teacher, racingStudent),
+      racingStudent.post('/follows', { teacherId: teacher.id }),
+    ]);
+  }
+  expect((await teacher.get('/studio/followers')).body.items).toEqual([]);
+});

@@ -2,6 +2,7 @@ import type { PagedList, PageQuery, Teacher } from '@unfurl/contract';
 import sql from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
 import type { Queryable } from '../../db/database.ts';
+import { lockUserPair } from '../../db/locks.ts';
 import { buildPage, createTimeKeyset, type PageRow } from '../../db/paging.ts';
 import { createFieldError, createNotFoundError, HttpError } from '../../http/httpError.ts';
 import type { JsonText } from '../../http/jsonText.ts';
@@ -14,21 +15,22 @@ export async function followTeacher(
 ): Promise<void> {
   if (followerId === teacherId) throw createFieldError('teacherId', 'You cannot follow yourself');
 
-  const [teacher] = await db.query<{ isBlocked: boolean }>(sql`
-    WITH teacher AS (
-      SELECT user_id, EXISTS (
+  await db.runTransaction(async transaction => {
+    await lockUserPair(transaction, [followerId, teacherId]);
+    const [teacher] = await transaction.query<{ isBlocked: boolean }>(sql`
+      SELECT EXISTS (
         SELECT FROM blocks
-        WHERE (blocker_id, blocked_id) IN ((${followerId}::uuid, user_id), (user_id, ${followerId}::uuid))
-      ) AS is_blocked
-      FROM teacher_profiles WHERE user_id = ${teacherId} AND is_active
-    ), inserted AS (
+        WHERE (blocker_id = ${followerId} AND blocked_id = user_id)
+          OR (blocker_id = user_id AND blocked_id = ${followerId})
+      ) AS "isBlocked"
+      FROM teacher_profiles WHERE user_id = ${teacherId} AND is_active FOR KEY SHARE`);
+    if (!teacher) throw createNotFoundError('teacher');
+    if (teacher.isBlocked) throw new HttpError('forbidden', 'You cannot follow this teacher.');
+
+    await transaction.query(sql`
       INSERT INTO follows (follower_id, teacher_id, created_at)
-      SELECT ${followerId}, user_id, ${clock.now()} FROM teacher WHERE NOT is_blocked
-      ON CONFLICT DO NOTHING
-    )
-    SELECT is_blocked AS "isBlocked" FROM teacher`);
-  if (!teacher) throw createNotFoundError('teacher');
-  if (teacher.isBlocked) throw new HttpError('forbidden', 'You cannot follow this teacher.');
+      VALUES (${followerId}, ${teacherId}, ${clock.now()}) ON CONFLICT DO NOTHING`);
+  });
 }
 
 export async function unfollowTeacher(

@@ -2,6 +2,7 @@ import type { PagedList, PageQuery, PersonSummary } from '@unfurl/contract';
 import sql from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
 import type { Queryable } from '../../db/database.ts';
+import { lockUserPair } from '../../db/locks.ts';
 import { buildPage, createTimeKeyset, type PageRow } from '../../db/paging.ts';
 import { createFieldError, createNotFoundError } from '../../http/httpError.ts';
 import type { JsonText } from '../../http/jsonText.ts';
@@ -16,6 +17,7 @@ export async function blockUser(
   if (blockerId === blockedId) throw createFieldError('userId', 'You cannot block yourself');
 
   await db.runTransaction(async transaction => {
+    await lockUserPair(transaction, [blockerId, blockedId]);
     const users = await transaction.query(sql`
       SELECT FROM users WHERE id IN (${blockerId}, ${blockedId}) FOR KEY SHARE`);
     if (users.length < 2) throw createNotFoundError('person');
