@@ -24,6 +24,10 @@ export async function startJobRunner(
 ): Promise<() => Promise<void>> {
   const pgPool = createPool({ connectionString: settings.databaseUrl, max: POOL_SIZE }, logger);
 
+  // graphile-worker does not await recording a job's result, so a database outage rejects there and
+  // would end the process. The job stays locked until unlockAbandonedJobs releases it.
+  process.on('unhandledRejection', err => logger.error({ err }, 'unhandled rejection'));
+
   function startWorkers(concurrency: number, workerHandlers: JobHandler[]): Promise<Runner> {
     const cronItems = workerHandlers.flatMap(({ name, schedule }) =>
       schedule
