@@ -8,6 +8,7 @@ export function uploadPhoto(
   options: Pick<RequestOptions, 'idempotencyKey' | 'onUploadProgress'>,
 ): Promise<UploadedPhoto> {
   const form = new FormData();
-  form.append('photo', photo.formPart);
+  // React Native's FormData also takes a file reference, which the DOM's types do not declare.
+  form.append('photo', photo.formPart as Blob);
   return api.post('/photos', form, options);
 }
