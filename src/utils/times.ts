@@ -11,6 +11,11 @@ const MAX_RELATIVE_PAST_DAYS = 6;
 // A formatter keeps the zone it was created in, and the phone's zone can change while the app runs.
 const clockFormattersByOffset = new Map<number, Intl.DateTimeFormat>();
 
+/** Returns the phone's IANA time zone, which can change while the app runs. */
+export function getDeviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 /** Returns the wall time of `instant` in the phone's time zone. */
 export function toWallTime(instant: Date | string): string {
   return formatISO(new Date(instant)).slice(0, 16);

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { MAX_PAGE_SIZE, type ScheduleSummary, type YogaEvent } from '@unfurl/contract';
 import { useEffect } from 'react';
 import { fetchScheduleEvents, fetchScheduleSummary } from '../../services/schedule';
+import { getDeviceTimeZone } from '../../utils/times';
 import { useApi } from '../useApi';
 import { queryKeys } from './queryKeys';
 import { usePagedQuery, type PagedQueryResult } from './usePagedQuery';
@@ -32,8 +33,7 @@ export function useScheduleSummary({ enabled = true } = {}): UseQueryResult<Sche
   const api = useApi();
   return useQuery({
     queryKey: [...queryKeys.schedule, 'summary'],
-    queryFn: ({ signal }) =>
-      fetchScheduleSummary(api, Intl.DateTimeFormat().resolvedOptions().timeZone, signal),
+    queryFn: ({ signal }) => fetchScheduleSummary(api, getDeviceTimeZone(), signal),
     enabled,
   });
 }

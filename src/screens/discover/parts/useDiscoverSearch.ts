@@ -3,6 +3,7 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useNow } from '../../../hooks/useNow';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { toCalendarDate } from '../../../utils/calendarDates';
+import { getDeviceTimeZone } from '../../../utils/times';
 import { DEFAULT_FILTERS, getHomePlace } from '../search/filters';
 import type { SearchCriteria } from '../search/queries';
 import type { SearchChanges } from '../search/widening';
@@ -33,7 +34,7 @@ export function useDiscoverSearch(): DiscoverSearch {
     ...userChanges,
     text: inputText === '' ? '' : debouncedText,
     today: toCalendarDate(now),
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: getDeviceTimeZone(),
   };
   return { inputText, criteria, applyChanges };
 }
