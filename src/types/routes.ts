@@ -34,6 +34,7 @@ export type StackRoutes = {
   /** Edits `eventId`, copies `duplicateOfId`, or starts a new event. */
   EventEditor: { eventId?: string; duplicateOfId?: string } | undefined;
   ManageEvent: { eventId: string };
+  EventPreview: { eventId: string };
   Registrations: { eventId: string };
   Followers: undefined;
   Payouts: undefined;

@@ -9,6 +9,7 @@ import { sizes } from '../../theme';
 import type { StackScreenProps } from '../../types/routes';
 import { toCalendarDate } from '../../utils/calendarDates';
 import { createDuplicateValues, createNewEventValues, toFormValues } from '../../utils/eventForm';
+import { getDeviceTimeZone } from '../../utils/times';
 import { EventForm } from './editor/EventForm';
 
 interface EditorFallbackProps extends Pick<ComponentProps<typeof QueryFallback>, 'query'> {
@@ -34,7 +35,7 @@ function EditorFallback({ title, query }: EditorFallbackProps): ReactElement {
 function NewEventEditor(): ReactElement {
   const initialValues = createNewEventValues({
     today: toCalendarDate(useNow()),
-    timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timezone: getDeviceTimeZone(),
     teacherStyles: useCurrentUser().teacher?.styles ?? [],
   });
   return <EventForm title="New event" event={null} initialValues={initialValues} />;
