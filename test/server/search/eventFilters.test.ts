@@ -59,13 +59,19 @@ test.each([{}, BERLIN, { ...BERLIN, sort: 'nearest' }])(
   },
 );
 
-test('nearest first orders by distance and puts online events last', async () => {
-  await createEvent(teacher, { mode: 'online', startAt: server.clock.getTimeAfter({ hours: 1 }) });
-  await createEvent(teacher, movePoint(BERLIN, 20));
-  await createEvent(teacher, movePoint(BERLIN, 2, 90));
-  const { body } = await student.get('/events', { ...BERLIN, sort: 'nearest' });
-  expect(body.items).toMatchObject([{ distanceKm: 2 }, { distanceKm: 20 }, { distanceKm: null }]);
-});
+test.each([{}, { to: '2027-03-04' }])(
+  'nearest first with %o orders by distance and puts online events last',
+  async dates => {
+    await createEvent(teacher, {
+      mode: 'online',
+      startAt: server.clock.getTimeAfter({ hours: 1 }),
+    });
+    await createEvent(teacher, movePoint(BERLIN, 20));
+    await createEvent(teacher, movePoint(BERLIN, 2, 90));
+    const { body } = await student.get('/events', { ...BERLIN, ...dates, sort: 'nearest' });
+    expect(body.items).toMatchObject([{ distanceKm: 2 }, { distanceKm: 20 }, { distanceKm: null }]);
+  },
+);
 
 test('a private address is searched by its rounded point only', async () => {
   const exactPoint = { lat: 52.5243, lng: 13.4144 };

@@ -53,53 +53,58 @@ test.each(['soonest', 'nearest'])(
   },
 );
 
-test.each([{}, BERLIN, { ...BERLIN, sort: 'nearest' }, { q: 'flow' }, { ...BERLIN, q: 'folw' }])(
-  'paging %o repeats and skips nothing while events are published between pages',
-  async query => {
-    const { addEvents, replaceEvents } = await createEventReplacer();
-    // Few distinct values, so that most rows tie on start time or distance.
-    const rowArbitrary = fc
-      .record({
-        days: fc.integer({ min: 1, max: 3 }),
-        distanceKm: fc.constantFrom(0, 0.4, 3, 24),
-        mode: fc.constantFrom('in_person', 'in_person', 'online'),
-      })
-      .map(({ days, distanceKm, mode }) => ({
-        start_at: server.clock.getTimeAfter({ days }),
-        mode,
-        ...movePoint(BERLIN, distanceKm, 120),
-      }));
-    const property = fc.asyncProperty(
-      fc.array(rowArbitrary, { minLength: 6, maxLength: 14 }),
-      fc.array(rowArbitrary, { maxLength: 4 }),
-      fc.integer({ min: 1, max: 5 }),
-      async (initialRows, laterRows, limit) => {
-        await replaceEvents(initialRows);
-        const expectedIds = await listAllIds(student, '/events', { ...query, limit: 100 });
-        expect(expectedIds).toHaveLength(initialRows.length);
+test.each([
+  {},
+  BERLIN,
+  { ...BERLIN, sort: 'nearest' },
+  { q: 'flow' },
+  { ...BERLIN, q: 'flow', sort: 'nearest' },
+  { ...BERLIN, q: 'folw' },
+])('paging %o repeats and skips nothing while events are published between pages', async query => {
+  const { addEvents, replaceEvents } = await createEventReplacer();
+  // Few distinct values, so that most rows tie on start time or distance.
+  const rowArbitrary = fc
+    .record({
+      days: fc.integer({ min: 1, max: 3 }),
+      distanceKm: fc.constantFrom(0, 0.4, 3, 24),
+      mode: fc.constantFrom('in_person', 'in_person', 'online'),
+    })
+    .map(({ days, distanceKm, mode }) => ({
+      start_at: server.clock.getTimeAfter({ days }),
+      mode,
+      ...movePoint(BERLIN, distanceKm, 120),
+    }));
+  const property = fc.asyncProperty(
+    fc.array(rowArbitrary, { minLength: 6, maxLength: 14 }),
+    fc.array(rowArbitrary, { maxLength: 4 }),
+    fc.integer({ min: 1, max: 5 }),
+    async (initialRows, laterRows, limit) => {
+      await replaceEvents(initialRows);
+      const expectedIds = await listAllIds(student, '/events', { ...query, limit: 100 });
+      expect(expectedIds).toHaveLength(initialRows.length);
 
-        const pagedIds: string[] = [];
-        const unpublishedRows = [...laterRows];
-        let cursor: string | null = null;
-        do {
-          const page = await getBody(student.get('/events', { ...query, limit, cursor }));
-          pagedIds.push(...page.items.map((item: { id: string }) => item.id));
-          cursor = page.nextCursor;
-          await addEvents(unpublishedRows.splice(0, 1));
-        } while (cursor);
+      const pagedIds: string[] = [];
+      const unpublishedRows = [...laterRows];
+      let cursor: string | null = null;
+      do {
+        const page = await getBody(student.get('/events', { ...query, limit, cursor }));
+        pagedIds.push(...page.items.map((item: { id: string }) => item.id));
+        cursor = page.nextCursor;
+        await addEvents(unpublishedRows.splice(0, 1));
+      } while (cursor);
 
-        expect(new Set(pagedIds).size).toBe(pagedIds.length);
-        expect(pagedIds.filter(id => expectedIds.includes(id))).toEqual(expectedIds);
-      },
-    );
-    await fc.assert(property, { numRuns: 12 });
-  },
-);
+      expect(new Set(pagedIds).size).toBe(pagedIds.length);
+      expect(pagedIds.filter(id => expectedIds.includes(id))).toEqual(expectedIds);
+    },
+  );
+  await fc.assert(property, { numRuns: 12 });
+});
 
 test.each([
   BERLIN,
   { ...BERLIN, type: 'class' },
   { q: 'slow flow' },
+  { ...BERLIN, q: 'flow', sort: 'nearest' },
   { ...BERLIN, q: 'flow', styles: 'vinyasa', type: 'class' },
 ])('%o lists events on the edges of its scan windows once and in order', async query => {
   const { addEvents } = await createEventReplacer();
@@ -107,5 +112,8 @@ test.each([
     start_at: server.clock.getTimeAfter({ hours }),
   }));
   const expectedIds = await addEvents(rows);
+  // Only words that many teachers use are searched by a scan.
+  await server.db.query(sql`
+    INSERT INTO search_words SELECT search_words.* FROM search_words, generate_series(1, 100)`);
   expect(await listAllIds(student, '/events', query)).toEqual(expectedIds);
 });

@@ -96,3 +96,8 @@ test('a followed teacher is not suggested', async () => {
 test('a teacher is not suggested to themselves', async () => {
   expect(await listSuggestions(BERLIN, teacher)).toEqual([]);
 });
+
+test('a name does not match another whose words only begin alike', async () => {
+  await createTeacher(server, { displayName: 'Mirabelle Shakti' });
+  expect(await findNames({ q: 'mirabelle shakti' })).toEqual(['Mirabelle Shakti']);
+});

@@ -1,11 +1,12 @@
 import { EARTH_RADIUS_KM, type GeoBounds } from '@unfurl/contract';
-import sql, { type Sql } from 'sql-template-tag';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import type { TimePosition } from '../../db/paging.ts';
 import { limitMatches, type EventCriteria } from './eventCriteria.ts';
 import {
   computeBoundingBox,
   computeSquaredChordLimit,
-  ONLINE_CELL,
+  listGridCells,
   selectSquaredChord,
   type Circle,
 } from './geometry.ts';
@@ -13,6 +14,8 @@ import { selectSoonestEvents } from './soonestEvents.ts';
 
 const FIRST_RING_WIDTH_KM = 0.4;
 const RING_GROWTH_FACTOR = 2;
+// A weekend, plus the margin for time zones.
+const MAX_SORTED_DAYS = 4;
 
 export interface DistancePosition extends TimePosition {
   /** Null for an online event. */
@@ -48,30 +51,44 @@ function listRings(circle: Circle, squaredChord: number): Ring[] {
 }
 
 /** Sorts one ring at a time and stops at the ring that fills the page. */
+function scanRings(rings: Ring[], selectPage: (area: Sql) => Sql): Sql {
+  const listValues = (key: keyof Ring): Sql => sql`${rings.map(ring => ring[key])}::float8[]`;
+  const ringArea = sql`lat BETWEEN ring.south AND ring.north AND lng BETWEEN ring.west AND ring.east
+    AND squared_chord > ring.inner_limit AND squared_chord <= ring.outer_limit`;
+  return sql`
+    SELECT ring_page.* FROM unnest(
+      ${listValues('north')}, ${listValues('south')}, ${listValues('east')}, ${listValues('west')},
+      ${listValues('inner')}, ${listValues('outer')}
+    ) AS ring (north, south, east, west, inner_limit, outer_limit),
+    LATERAL ${selectPage(ringArea)} ring_page`;
+}
+
 function selectInPersonEvents(
   criteria: EventCriteria,
   circle: Circle,
-  { squaredChord, time, id }: DistancePosition,
+  { squaredChord, time, id }: TimePosition & { squaredChord: number },
   limit: number,
 ): Sql {
-  const rings = squaredChord === null ? [] : listRings(circle, squaredChord);
-  const listValues = (key: keyof Ring): Sql => sql`${rings.map(ring => ring[key])}::float8[]`;
-  const orderedRows = sql`
-    SELECT event_id, series_id, start_at, squared_chord
-    FROM event_listings, LATERAL (SELECT ${selectSquaredChord(circle)} AS squared_chord) distance
-    WHERE lat BETWEEN ring.south AND ring.north AND lng BETWEEN ring.west AND ring.east
-      AND squared_chord > ring.inner_limit AND squared_chord <= ring.outer_limit
-      AND (squared_chord, start_at, event_id) > (${squaredChord}::float8, ${time}::timestamptz, ${id}::uuid)
-      AND start_at > ${criteria.startsAfter} AND start_at < ${criteria.startsBefore}
-      AND ${criteria.condition}
-    ORDER BY squared_chord, start_at, event_id`;
-  return sql`
-    SELECT ring_page.*
-    FROM unnest(
-        ${listValues('north')}, ${listValues('south')}, ${listValues('east')}, ${listValues('west')},
-        ${listValues('inner')}, ${listValues('outer')}
-      ) AS ring (north, south, east, west, inner_limit, outer_limit),
-      LATERAL ${limitMatches(criteria, orderedRows, limit)} ring_page`;
+  const { startsAfter, startsBefore, condition, text } = criteria;
+  function selectPage(area: Sql, source = sql`event_listings`): Sql {
+    const orderedRows = sql`
+      SELECT event_id, series_id, start_at, squared_chord
+      FROM ${source}, LATERAL (SELECT ${selectSquaredChord(circle)} AS squared_chord) distance
+      WHERE ${area} AND start_at > ${startsAfter} AND start_at < ${startsBefore} AND ${condition}
+        AND (squared_chord, start_at, event_id) > (${squaredChord}, ${time}::timestamptz, ${id}::uuid)
+      ORDER BY squared_chord, start_at, event_id`;
+    return limitMatches(criteria, orderedRows, limit);
+  }
+
+  // Rings would read the whole circle to find a rare word, or the events of a few days.
+  if (text?.isRare) {
+    const indexedRows = sql`(SELECT * FROM event_listings WHERE ${text.indexCondition} OFFSET 0) indexed`;
+    return selectPage(sql`lat IS NOT NULL`, indexedRows);
+  }
+  if (differenceInDays(startsBefore, startsAfter) <= MAX_SORTED_DAYS) {
+    return selectPage(sql`cell = ANY (${listGridCells(computeBoundingBox(circle))})`);
+  }
+  return scanRings(listRings(circle, squaredChord), selectPage);
 }
 
 /** Selects the first `limit` matches after `position`: by distance, then online ones by start. */
@@ -81,10 +98,14 @@ export function selectNearestEvents(
   position: DistancePosition | null,
   limit: number,
 ): Sql {
-  const inPersonEvents = selectInPersonEvents(criteria, circle, position ?? START_POSITION, limit);
-  if (!criteria.filters.includeOnline) return sql`(${inPersonEvents} LIMIT ${limit})`;
+  const selectOnlineEvents = (start: TimePosition | null): Sql =>
+    selectSoonestEvents(criteria, start, limit, { isOnlineOnly: true });
+  const { squaredChord, ...timePosition } = position ?? START_POSITION;
+  if (squaredChord === null) return selectOnlineEvents(timePosition);
 
-  const onlinePosition = position?.squaredChord === null ? position : null;
-  const onlineEvents = selectSoonestEvents(criteria, onlinePosition, limit, { isOnlineOnly: true });
-  return sql`(${inPersonEvents} UNION ALL ${onlineEvents} LIMIT ${limit})`;
+  return sql`(
+    ${selectInPersonEvents(criteria, circle, { ...timePosition, squaredChord }, limit)}
+    ${criteria.filters.includeOnline ? sql`UNION ALL ${selectOnlineEvents(null)}` : empty}
+    LIMIT ${limit}
+  )`;
 }

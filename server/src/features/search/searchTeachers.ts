@@ -30,7 +30,11 @@ function buildKeysetCondition(cursor: string, sortKey: Sql, circle: Circle | nul
 
 function selectCandidates(text: TextQuery | null, circle: Circle | null): Sql {
   // OFFSET 0 stops the planner from walking the name index and evaluating the words row by row.
-  if (text) return sql`(SELECT * FROM teacher_listings WHERE ${text.indexCondition} OFFSET 0)`;
+  if (text) {
+    return sql`(
+      SELECT * FROM teacher_listings WHERE ${text.indexCondition} AND ${text.filterCondition} OFFSET 0
+    )`;
+  }
   if (circle) return sql`(SELECT * FROM teacher_listings WHERE ${buildNearbyCondition(circle)})`;
   return sql`teacher_listings`;
 }

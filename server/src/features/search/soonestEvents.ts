@@ -73,7 +73,7 @@ function scanInStartOrder(scan: Scan, endTime: Date): Sql {
     : selectFirstMatches(scan, LISTINGS_TABLE, buildRangeCondition(scan.start, endTime));
 }
 
-function searchWordIndex(scan: Scan, text: TextQuery, startsAfter: Date): Sql {
+function searchWordIndex(scan: Scan, text: TextQuery, start: TimePosition): Sql {
   const { cells, criteria } = scan;
   const { styles, type } = criteria.filters;
   const hasFewCells = cells && cells.length <= MAX_WORD_INDEX_CELL_COUNT;
@@ -86,7 +86,7 @@ function searchWordIndex(scan: Scan, text: TextQuery, startsAfter: Date): Sql {
       ${type?.length ? sql`AND ARRAY[type_index] && ${criteria.typeIndexes}` : empty}
     OFFSET 0
   ) indexed`;
-  return selectFirstMatches(scan, indexedRows, sql`start_at > ${startsAfter}`);
+  return selectFirstMatches(scan, indexedRows, buildRangeCondition(start, criteria.startsBefore));
 }
 
 /**
@@ -100,7 +100,9 @@ function scanThenSearchWordIndex(scan: Scan, text: TextQuery): Sql {
   const scanEnd = addHours(Math.max(scan.start.time.getTime(), firstDateTime), TEXT_SCAN_HOURS);
   if (scanEnd >= startsBefore) return scanInStartOrder(scan, startsBefore);
   return sql`(
-    ${scanInStartOrder(scan, scanEnd)} UNION ALL ${searchWordIndex(scan, text, scanEnd)}
+    ${scanInStartOrder(scan, scanEnd)}
+    UNION ALL
+    ${searchWordIndex(scan, text, { time: scanEnd, id: MAX_UUID })}
     LIMIT ${scan.limit}
   )`;
 }
@@ -129,5 +131,6 @@ export function selectSoonestEvents(
     const range = sql`${buildRangeCondition(start, startsBefore)} ${isOnlineOnly ? sql`AND lat IS NULL` : empty}`;
     return selectFirstMatches(scan, LISTINGS_TABLE, range);
   }
-  return text ? scanThenSearchWordIndex(scan, text) : scanInStartOrder(scan, startsBefore);
+  if (!text) return scanInStartOrder(scan, startsBefore);
+  return text.isRare ? searchWordIndex(scan, text, start) : scanThenSearchWordIndex(scan, text);
 }

@@ -3,39 +3,47 @@ import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/database.ts';
 import { buildPage, type PageRow } from '../../db/paging.ts';
 import type { JsonText } from '../../http/jsonText.ts';
-import { createTextQuery, type Phrase, type TextQuery } from './textQuery.ts';
+import {
+  COMMON_FREQUENCY,
+  createTextQuery,
+  type Phrase,
+  type Term,
+  type TextQuery,
+} from './textQuery.ts';
 
 // Keeps later pages on the corrected text, even if an exact match is published meanwhile.
 const CORRECTED_CURSOR_PREFIX = '~';
 const SYMBOL_PATTERN = /^[\p{P}\p{S}]$/u;
 
-interface TypedWord {
-  word: string;
-  /** Whether any indexed word starts with `word`. */
-  isKnown: boolean;
+const FREQUENCY = sql`(
+  SELECT count(*)::int FROM (
+    SELECT FROM search_words WHERE word BETWEEN prefix AND prefix || U&'\\+10FFFF'
+    ORDER BY word LIMIT ${COMMON_FREQUENCY}
+  ) matching_words
+)`;
+
+function splitTerms(db: Queryable, text: string): Promise<Phrase> {
+  return db.query<Term>(sql`
+    SELECT DISTINCT prefix, ${FREQUENCY} AS frequency FROM unnest(split_search_words(${text})) prefix`);
 }
 
-function splitWords(db: Queryable, text: string): Promise<TypedWord[]> {
-  return db.query<TypedWord>(sql`
-    SELECT DISTINCT typed AS word,
-      ((SELECT min(word) FROM search_words WHERE word >= typed) ^@ typed) IS TRUE AS "isKnown"
-    FROM unnest(split_search_words(${text})) typed`);
-}
+/** Each phrase corrects one term, or omits one stray symbol, and keeps the other terms as typed. */
+async function listCorrectedPhrases(db: Queryable, typedPhrase: Phrase): Promise<Phrase[]> {
+  // If a term is not in the vocabulary, the typo must be in that term.
+  const unknownTerms = typedPhrase.filter(term => term.frequency === 0);
+  if (unknownTerms.length > 1) return [];
+  const typedPrefixes = (unknownTerms.length === 1 ? unknownTerms : typedPhrase).map(
+    term => term.prefix,
+  );
 
-/** Each phrase corrects one word, or omits one stray symbol, and keeps the other words as typed. */
-async function listCorrectedPhrases(db: Queryable, typedWords: TypedWord[]): Promise<Phrase[]> {
-  const unknownWords = typedWords.filter(({ isKnown }) => !isKnown);
-  if (unknownWords.length > 1) return [];
-  const suspectWords = unknownWords.length === 1 ? unknownWords : typedWords;
-
-  const rows = await db.query<{ word: string; corrections: string[] }>(sql`
-    SELECT word, list_word_corrections(word) AS corrections
-    FROM unnest(${suspectWords.map(({ word }) => word)}::text[]) word`);
-  return rows.flatMap(({ word, corrections }) => {
-    const otherWords = typedWords.map(typed => typed.word).filter(other => other !== word);
-    if (SYMBOL_PATTERN.test(word) && otherWords.length > 0) return [otherWords];
-    return corrections.map(correction => [correction, ...otherWords]);
-  });
+  const corrections = await db.query<Term & { typed: string }>(sql`
+    SELECT typed, prefix, ${FREQUENCY} AS frequency
+    FROM unnest(${typedPrefixes}::text[]) typed, unnest(list_word_corrections(typed)) prefix`);
+  const omitTerm = (prefix: string): Phrase => typedPhrase.filter(term => term.prefix !== prefix);
+  return [
+    ...corrections.map(({ typed, ...term }) => [term, ...omitTerm(typed)]),
+    ...typedPrefixes.filter(prefix => SYMBOL_PATTERN.test(prefix)).map(omitTerm),
+  ].filter(phrase => phrase.length > 0);
 }
 
 /** Runs `search` for `text` as typed and, if that finds nothing, again with one typo corrected. */
@@ -47,13 +55,13 @@ export async function searchWithCorrection<Row>(
 ): Promise<{ rows: Row[]; isCorrected: boolean }> {
   if (!text) return { rows: await search(null), isCorrected: false };
 
-  const typedWords = await splitWords(db, text);
-  if (!skipExactSearch && typedWords.length > 0 && typedWords.every(({ isKnown }) => isKnown)) {
-    const rows = await search(createTextQuery([typedWords.map(({ word }) => word)]));
+  const typedPhrase = await splitTerms(db, text);
+  if (!skipExactSearch && typedPhrase.length > 0 && typedPhrase.every(term => term.frequency > 0)) {
+    const rows = await search(createTextQuery([typedPhrase]));
     if (rows.length > 0) return { rows, isCorrected: false };
   }
 
-  const phrases = await listCorrectedPhrases(db, typedWords);
+  const phrases = await listCorrectedPhrases(db, typedPhrase);
   const rows = phrases.length > 0 ? await search(createTextQuery(phrases)) : [];
   return { rows, isCorrected: true };
 }
