@@ -11,7 +11,10 @@ export interface Queryable {
 }
 
 export interface Database extends Queryable {
-  /** Commits when `work` resolves and rolls back when it throws. */
+  /**
+   * Commits when `work` resolves and rolls back when it throws. After a deadlock `work` runs once
+   * more, so it must have no effect outside `transaction`.
+   */
   runTransaction<Result>(work: (transaction: Queryable) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
@@ -23,6 +26,7 @@ const CONNECTION_TIMEOUT_MS = 5000;
 
 // SQLSTATE classes: connection, rollback (deadlock), resources, shutdown or timeout; lock timeout.
 const TRANSIENT_ERROR_PATTERN = /^(08|40|53|57|55P03)/;
+const DEADLOCK_ERROR_CODE = '40P01';
 
 const SESSION_SETTINGS = {
   statement_timeout: '10s',
@@ -48,6 +52,11 @@ function throwTranslatedError(error: Error): never {
   const isTransient =
     !(error instanceof pg.DatabaseError) || TRANSIENT_ERROR_PATTERN.test(error.code ?? '');
   throw isTransient ? new DatabaseUnavailableError(error.message, { cause: error }) : error;
+}
+
+function isDeadlock(error: unknown): boolean {
+  const cause = error instanceof DatabaseUnavailableError ? error.cause : null;
+  return cause instanceof pg.DatabaseError && cause.code === DEADLOCK_ERROR_CODE;
 }
 
 function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
@@ -93,7 +102,7 @@ export function createDatabase(
     logger,
   );
 
-  async function runTransaction<Result>(
+  async function attemptTransaction<Result>(
     work: (transaction: Queryable) => Promise<Result>,
   ): Promise<Result> {
     const client = await pool.connect().catch(throwTranslatedError);
@@ -110,6 +119,14 @@ export function createDatabase(
       client.release(isBroken);
     }
   }
+
+  // Cascades and foreign key checks take locks in an order that the caller cannot choose.
+  const runTransaction: Database['runTransaction'] = work =>
+    attemptTransaction(work).catch((err: unknown) => {
+      if (!isDeadlock(err)) throw err;
+      logger.warn({ err }, 'retrying a transaction after a deadlock');
+      return attemptTransaction(work);
+    });
 
   return { ...createQueryable(pool), runTransaction, close: () => pool.end() };
 }

@@ -2,8 +2,9 @@ import { SERVER_TIME_HEADER } from '@unfurl/contract';
 import express, { type Request, type Response } from 'express';
 import { promisify } from 'node:util';
 import type { Infrastructure } from '../context.ts';
+import { DatabaseUnavailableError } from '../db/database.ts';
 import { sendError } from './errorHandler.ts';
-import { createUnauthenticatedError, createUnavailableError } from './httpError.ts';
+import { createUnauthenticatedError, createUnavailableError, HttpError } from './httpError.ts';
 import { sendJson } from './jsonText.ts';
 import { createRequestLimiter } from './requestLimits.ts';
 import type { Route, Session, SessionLookup } from './route.ts';
@@ -47,7 +48,14 @@ export function createDispatcher(
     const { sessionId, userId } = await authenticateRequest(request);
     await limitUser(userId);
     await parseBody(route, request, response);
-    return route.handle({ request, response, sessionId, userId });
+    try {
+      return await route.handle({ request, response, sessionId, userId });
+    } catch (error) {
+      // A request that overlaps its own account's deletion fails on a missing row. That is a 401.
+      const isExpected = error instanceof HttpError || error instanceof DatabaseUnavailableError;
+      if (!isExpected) await authenticateRequest(request);
+      throw error;
+    }
   }
 
   return async (route, request, response) => {

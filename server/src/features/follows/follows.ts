@@ -16,7 +16,7 @@ export async function followTeacher(
   if (followerId === teacherId) throw createFieldError('teacherId', 'You cannot follow yourself');
 
   await db.runTransaction(async transaction => {
-    await lockUserPair(transaction, [followerId, teacherId]);
+    const bothExist = await lockUserPair(transaction, [followerId, teacherId]);
     const [teacher] = await transaction.query<{ isBlocked: boolean }>(sql`
       SELECT EXISTS (
         SELECT FROM blocks
@@ -24,7 +24,7 @@ export async function followTeacher(
           OR (blocker_id = user_id AND blocked_id = ${followerId})
       ) AS "isBlocked"
       FROM teacher_profiles WHERE user_id = ${teacherId} AND is_active FOR KEY SHARE`);
-    if (!teacher) throw createNotFoundError('teacher');
+    if (!bothExist || !teacher) throw createNotFoundError('teacher');
     if (teacher.isBlocked) throw new HttpError('forbidden', 'You cannot follow this teacher.');
 
     await transaction.query(sql`

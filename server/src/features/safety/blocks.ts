@@ -17,10 +17,8 @@ export async function blockUser(
   if (blockerId === blockedId) throw createFieldError('userId', 'You cannot block yourself');
 
   await db.runTransaction(async transaction => {
-    await lockUserPair(transaction, [blockerId, blockedId]);
-    const users = await transaction.query(sql`
-      SELECT FROM users WHERE id IN (${blockerId}, ${blockedId}) FOR KEY SHARE`);
-    if (users.length < 2) throw createNotFoundError('person');
+    const bothExist = await lockUserPair(transaction, [blockerId, blockedId]);
+    if (!bothExist) throw createNotFoundError('person');
 
     await transaction.query(sql`
       INSERT INTO blocks (blocker_id, blocked_id, created_at)

@@ -2,6 +2,7 @@ import type { ReportInput } from '@unfurl/contract';
 import sql from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
 import type { Queryable } from '../../db/database.ts';
+import { lockUserPair } from '../../db/locks.ts';
 import { consumeRateLimit, type RateLimit } from '../../db/rateLimits.ts';
 import { createFieldError, createNotFoundError } from '../../http/httpError.ts';
 import { enqueueJobs } from '../../jobs/job.ts';
@@ -52,6 +53,9 @@ export async function createReport(
   await consumeRateLimit(context, REPORT_LIMIT, reporterId);
 
   await context.db.runTransaction(async transaction => {
+    const bothExist = await lockUserPair(transaction, [reporterId, authorId]);
+    if (!bothExist) throw createNotFoundError('teacher');
+
     await transaction.query(sql`
       UPDATE reports SET reason = ${reason}, details = ${details}
       WHERE target_id = ${targetId} AND reporter_id = ${reporterId} AND closed_at IS NULL`);
