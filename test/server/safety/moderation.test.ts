@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { describe, expect, test } from 'vitest';
+import { saveTeacherProfile } from '../../../server/src/features/teachers/saveTeacherProfile.ts';
 import { createEvent, createTeacher, createUser, uploadPhoto } from '../../support/factories.ts';
 import { getBody } from '../../support/httpClient.ts';
 import { createPaidScenario, fetchBooking, reservePaidSeat } from '../../support/payments.ts';
@@ -124,4 +125,22 @@ describe('the command line', () => {
   ])('the arguments %j fail with "%s"', async (args, message) => {
     await expect(runModeration(server, ...args)).rejects.toThrow(message);
   });
+});
+
+test('a suspension revokes the calendar address, which reveals links and private addresses', async () => {
+  const user = await createUser(server);
+  const { url } = await getBody(user.put('/me/calendar'));
+
+  await runModeration(server, 'suspend', user.email);
+
+  expect((await server.anonymous.get(url)).status).toBe(404);
+});
+
+test('a profile save that overlaps a suspension leaves teacher mode off', async () => {
+  const teacher = await createTeacher(server);
+  const profile = await getBody(teacher.get('/me/teacher'));
+
+  await runModeration(server, 'suspend', teacher.email);
+
+  expect((await saveTeacherProfile(server.db, teacher.id, profile)).isTeacher).toBe(false);
 });

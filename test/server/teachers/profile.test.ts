@@ -56,6 +56,7 @@ test.each([
   ['styles', { styles: [] }],
   ['bio', { bio: '🧘'.repeat(601) }],
   ['primaryLat', { primaryLat: 91 }],
+  ['primaryCity', { primaryCity: 'Torstraße 1, Leipzig' }],
 ])('an invalid %s is refused', async (field, values) => {
   const { status, body } = await teacher.put('/me/teacher', { ...PROFILE, ...values });
   expect(status).toBe(422);

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import sql from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
 import { createDatabase, type Queryable } from '../../db/database.ts';
+import { HttpError } from '../../http/httpError.ts';
 import { importBundledPlaces, type LoadOptions } from './import/bundledPlaces.ts';
 
 const LOCK_POLL_INTERVAL_MS = 1000;
@@ -11,6 +12,14 @@ const LOCK_KEY = sql`hashtext('unfurl gazetteer')`;
 export async function isGazetteerLoaded(db: Queryable): Promise<boolean> {
   const rows = await db.query(sql`SELECT FROM gazetteer_status`);
   return rows.length > 0;
+}
+
+/** A partly loaded gazetteer would miss a town, or match another town of the same name. */
+export async function requireGazetteer(db: Queryable): Promise<void> {
+  if (await isGazetteerLoaded(db)) return;
+  throw new HttpError('unavailable', 'Places are still loading. Try again in a minute.', {
+    retryAfterSeconds: 30,
+  });
 }
 
 export async function markGazetteerLoaded(db: Queryable): Promise<void> {

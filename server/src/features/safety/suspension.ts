@@ -19,6 +19,7 @@ export async function suspendUser(
       WHERE email = ${email} RETURNING id`);
     if (!user) return null;
     await transaction.query(sql`DELETE FROM sessions WHERE user_id = ${user.id}`);
+    await transaction.query(sql`DELETE FROM calendar_subscriptions WHERE user_id = ${user.id}`);
     await deactivateTeacherProfile(transaction, user.id);
 
     const events = await transaction.query<{ id: string }>(sql`

@@ -26,3 +26,13 @@ test('matching an address requires teacher mode', async () => {
   const { status } = await student.get('/studio/address-match', { q: 'Berlin' });
   expect(status).toBe(403);
 });
+
+test.each([
+  ['Ubud', { lat: -8.5, lng: 115.26 }, { timezone: 'Asia/Makassar', currency: 'IDR' }],
+  ['Mumbai', { lat: 19.07, lng: 72.88 }, { timezone: 'Asia/Kolkata', currency: 'INR' }],
+  ['Ghana', { lat: 10.06, lng: -2.5 }, { timezone: 'Africa/Accra', currency: null }],
+  ['the Pacific', { lat: -40, lng: -135 }, { timezone: 'Etc/GMT+9', currency: null }],
+])('a venue in %s gets its zone, and its currency if supported', async (_name, point, expected) => {
+  const teacher = await createTeacher(server);
+  expect((await teacher.get('/studio/venue-defaults', point)).body).toEqual(expected);
+});
