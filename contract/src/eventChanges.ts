@@ -10,11 +10,16 @@ function normalizeAddress(address: string | null): string {
   return (address ?? '').toLowerCase().replace(/[\s.,]/g, '');
 }
 
+/** Case, spacing, full stops and commas make no difference. */
+export function isAddressChange(before: string | null, after: string | null): boolean {
+  return normalizeAddress(before) !== normalizeAddress(after);
+}
+
 /** True when attendees have to go somewhere else. A new venue name alone is a wording edit. */
 export function isVenueChange(before: EventLocation, after: EventLocation): boolean {
   if (before.mode !== after.mode) return true;
   if (after.mode === 'online') return false;
-  if (normalizeAddress(before.address) !== normalizeAddress(after.address)) return true;
+  if (isAddressChange(before.address, after.address)) return true;
   if (before.lat === null || before.lng === null || after.lat === null || after.lng === null)
     return false;
   const distanceKm = computeDistanceKm(

@@ -91,6 +91,13 @@ test('an edit of later dates keeps what was edited on one of them', async () => 
   expect(await listValues('capacity')).toEqual([10, 10, 30]);
 });
 
+test('renaming the venue of later dates leaves a date that was moved to another venue', async () => {
+  const [first, , third] = await createSeries();
+  await teacher.patch(`/events/${third.id}`, { venueName: 'Park', lat: 52.4, lng: 13.1 });
+  await teacher.patch(`/events/${first.id}`, { venueName: 'Fern Loft', scope: 'following' });
+  expect(await listValues('venueName')).toEqual(['Fern Loft', 'Fern Loft', 'Park']);
+});
+
 test('moving later dates gives each the new weekday and wall time', async () => {
   const [, second] = await createSeries();
   await teacher.patch(`/events/${second.id}`, {

@@ -1,4 +1,9 @@
-import { eventInputSchema, type EventInput } from '@unfurl/contract';
+import {
+  eventInputSchema,
+  isAddressChange,
+  isLocationChange,
+  type EventInput,
+} from '@unfurl/contract';
 import { isDeepStrictEqual } from 'node:util';
 import { parseInput } from '../../http/parseInput.ts';
 import { countCalendarDays } from '../../utils/timeZones.ts';
@@ -13,16 +18,17 @@ export function mergeEventPatch({ details, imageUrl }: LockedEvent, patch: Event
   const { times, location, price } = details;
   const merged = { ...details, ...times, ...location, ...price, imageUrl, ...patch };
 
-  const needsGeocoding = merged.address !== location.address && patch.lat === undefined;
-  if (needsGeocoding) Object.assign(merged, { lat: null, lng: null });
-
   // A wall time cannot express seconds or the repeated hour of a clock change, so an unchanged
   // wall time keeps the stored instant.
   if (merged.timezone === times.timezone) {
     if (merged.startAt === times.startLocal) merged.startAt = times.startAt;
     if (merged.endAt === times.endLocal) merged.endAt = times.endAt;
   }
-  return parseInput(eventInputSchema, merged);
+
+  const input = parseInput(eventInputSchema, merged);
+  const hasNewAddress = Boolean(input.address) && isAddressChange(location.address, input.address);
+  const needsGeocoding = hasNewAddress && patch.lat === undefined;
+  return needsGeocoding ? { ...input, lat: null, lng: null } : input;
 }
 
 /** Repeats on a later date of a series only what changed between `before` and `after`. */
@@ -39,5 +45,8 @@ export function applySeriesEdit(
     const dayCount = countCalendarDays(before.times.startLocal, later.times.startLocal);
     changes.times = shiftEventTimes(changes.times, dayCount);
   }
+  // Rewording a venue must not bring back a date that was moved to another venue.
+  const isAtOtherVenue = isLocationChange(before.location, later.location);
+  if (isAtOtherVenue && !isLocationChange(before.location, after.location)) delete changes.location;
   return { ...later, ...changes };
 }
