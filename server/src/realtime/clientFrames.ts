@@ -13,7 +13,7 @@ import type { SessionLookup } from '../http/route.ts';
 import { sendFrame, type Connection } from './connection.ts';
 import type { ConnectionHub } from './connectionHub.ts';
 
-const AUTHENTICATION_TIMEOUT_MS = 5000;
+export const AUTHENTICATION_TIMEOUT_MS = 5000;
 
 const CLOSE_CODES_BY_ERROR: Partial<Record<ErrorCode, number>> = {
   unauthenticated: SOCKET_CLOSE_CODES.unauthenticated,
