@@ -10,7 +10,7 @@ export const bookingsConfirmedJob: JobType<{ bookingIds: string[] }> = {
 /** Enqueued once per series, for its first published event. */
 export const eventPublishedJob: JobType<{ eventId: string }> = { name: 'event_published' };
 
-/** `bookingIds` were confirmed when the change in `event_changes` was made. */
+/** `bookingIds` are confirmed bookings that were made before the change in `event_changes`. */
 export const eventChangedJob: JobType<{ changeId: string; bookingIds: string[] }> = {
   name: 'event_changed',
 };

@@ -45,11 +45,13 @@ export async function enqueueJobs<Payload>(
   transaction: Queryable,
   type: JobType<Payload>,
   payloads: NoInfer<Payload>[],
+  { runAt }: { runAt?: Date } = {},
 ): Promise<void> {
   if (payloads.length === 0) return;
   const specs = payloads.map(payload => ({
     identifier: type.name,
     payload,
+    run_at: runAt,
     max_attempts: type.maxAttempts,
     priority: type.priority,
   }));

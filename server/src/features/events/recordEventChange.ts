@@ -33,7 +33,7 @@ export async function recordEventChange(
     WHERE event_id = ${eventId} AND status IN ('pending_payment', 'confirmed')
     RETURNING id, status`);
 
-  // A student who is still paying learns the new details from their confirmation.
+  // A student who is still paying is notified when the payment confirms the booking.
   const bookingIds = bookings.filter(({ status }) => status === 'confirmed').map(({ id }) => id);
   await enqueueJobs(transaction, eventChangedJob, [{ changeId: change.id, bookingIds }]);
 }

@@ -1,11 +1,22 @@
 import sql from 'sql-template-tag';
-import { bookingsConfirmedJob, refundUpdatedJob } from '../../jobs/domainJobs.ts';
+import { bookingsConfirmedJob, eventChangedJob, refundUpdatedJob } from '../../jobs/domainJobs.ts';
 import { enqueueJobs } from '../../jobs/job.ts';
 import type { PaidSnapshot } from '../../ports/paymentProvider.ts';
 import { failHold } from './closePayment.ts';
 import type { LockedPayment, RefundState } from './paymentState.ts';
 import { computeRefundState, setRefundStatus } from './refundStatus.ts';
 import { scheduleReconciliation } from './reversePayments.ts';
+
+async function confirmHold({ transaction, payment }: LockedPayment): Promise<void> {
+  const { changeId } = await transaction.queryOne<{ changeId: string | null }>(sql`
+    UPDATE bookings SET status = 'confirmed'
+    WHERE id = ${payment.bookingId} AND status = 'pending_payment'
+    RETURNING change_id AS "changeId"`);
+  const bookingIds = [payment.bookingId];
+  await enqueueJobs(transaction, bookingsConfirmedJob, [{ bookingIds }]);
+  // The event was moved while the student was on the payment page.
+  if (changeId) await enqueueJobs(transaction, eventChangedJob, [{ changeId, bookingIds }]);
+}
 
 /** Confirms or ends an active booking as the snapshot requires. Returns whether it has a seat. */
 async function settleBooking(locked: LockedPayment, snapshot: PaidSnapshot): Promise<boolean> {
@@ -22,10 +33,7 @@ async function settleBooking(locked: LockedPayment, snapshot: PaidSnapshot): Pro
     await failHold(locked, 'payment_failed');
     return false;
   }
-  await transaction.query(sql`
-    UPDATE bookings SET status = 'confirmed'
-    WHERE id = ${payment.bookingId} AND status = 'pending_payment'`);
-  await enqueueJobs(transaction, bookingsConfirmedJob, [{ bookingIds: [payment.bookingId] }]);
+  await confirmHold(locked);
   return true;
 }
 

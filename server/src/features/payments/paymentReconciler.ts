@@ -1,11 +1,12 @@
 import sql from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
+import { enqueueJobs } from '../../jobs/job.ts';
 import type { PaymentContext } from './paymentContext.ts';
 import { reconcilePayment } from './reconcilePayment.ts';
+import { reconcilePaymentsJob } from './reversePayments.ts';
 
-// These pace a mass refund below the provider's rate limit. The next sweep continues it.
+// The number of concurrent provider calls, which paces a mass refund.
 const BATCH_SIZE = 4;
-const MAX_PAYMENTS_PER_RUN = 200;
 
 // A graceful shutdown waits for the run to end.
 const RUN_TIMEOUT_MS = 20_000;
@@ -31,37 +32,45 @@ function claimDuePayments({ db, clock }: Infrastructure): Promise<{ id: string }
     FROM due WHERE payments.id = due.id RETURNING payments.id`);
 }
 
-async function reconcileDuePayments(context: PaymentContext): Promise<void> {
-  const timeout = AbortSignal.timeout(RUN_TIMEOUT_MS);
-
-  for (let count = 0; count < MAX_PAYMENTS_PER_RUN && !timeout.aborted; count += BATCH_SIZE) {
-    const payments = await claimDuePayments(context);
-    if (payments.length === 0) return;
-    await Promise.all(
-      payments.map(({ id }) =>
-        reconcilePayment(context, id).catch((err: unknown) =>
-          context.logger.warn({ err, paymentId: id }, 'payment reconciliation failed'),
-        ),
+/** Returns false when no payment was due. */
+async function reconcileBatch(context: PaymentContext): Promise<boolean> {
+  const payments = await claimDuePayments(context);
+  await Promise.all(
+    payments.map(({ id }) =>
+      reconcilePayment(context, id).catch((err: unknown) =>
+        context.logger.warn({ err, paymentId: id }, 'payment reconciliation failed'),
       ),
-    );
-  }
+    ),
+  );
+  return payments.length > 0;
 }
 
 export type PaymentReconciler = () => Promise<void>;
 
 /**
- * Allows one run at a time, which also claims the payments that become due meanwhile. A slow
- * provider therefore occupies one job worker, and the others keep sending pushes.
+ * Allows one run at a time, so a slow provider occupies one job worker and the others keep sending
+ * pushes. A run that times out, or that made another call return early, enqueues the next run.
  */
 export function createPaymentReconciler(context: PaymentContext): PaymentReconciler {
   let isRunning = false;
+  let hasSkippedCall = false;
+
   return async () => {
-    if (isRunning || !context.paymentProvider) return;
+    if (!context.paymentProvider) return;
+    if (isRunning) {
+      hasSkippedCall = true;
+      return;
+    }
+
     isRunning = true;
+    hasSkippedCall = false;
+    const timeout = AbortSignal.timeout(RUN_TIMEOUT_MS);
+    let hasDuePayments = true;
     try {
-      await reconcileDuePayments(context);
+      while (hasDuePayments && !timeout.aborted) hasDuePayments = await reconcileBatch(context);
     } finally {
       isRunning = false;
     }
+    if (hasDuePayments || hasSkippedCall) await enqueueJobs(context.db, reconcilePaymentsJob, [{}]);
   };
 }

@@ -13,8 +13,8 @@ import { getPayoutAccount } from './payoutAccount.ts';
 import { receiveWebhook } from './providerNotices.ts';
 import { recordRepayment, retryRefund, waiveRefund } from './refundActions.ts';
 import { RETURN_PAGE_ROUTES } from './returnPages.ts';
-import { reconcilePaymentsJob } from './reversePayments.ts';
-import { sweepPayments } from './sweepPayments.ts';
+import { reconcilePaymentsJob, scheduleReconciliation } from './reversePayments.ts';
+import { checkExpiringHoldJob, sweepPayments } from './sweepPayments.ts';
 
 export function createPaymentsFeature(context: ServerContext): Feature {
   const reconciler = createPaymentReconciler(context);
@@ -49,6 +49,9 @@ export function createPaymentsFeature(context: ServerContext): Feature {
     ],
     jobs: [
       handleJob(reconcilePaymentsJob, reconciler),
+      handleJob(checkExpiringHoldJob, ({ bookingId }) =>
+        scheduleReconciliation(context.db, [bookingId], context.clock.now()),
+      ),
       definePeriodicJob('sweep_payments', EVERY_MINUTE, () => sweepPayments(context, reconciler)),
     ],
   };

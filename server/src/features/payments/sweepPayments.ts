@@ -1,12 +1,37 @@
+import { addSeconds } from 'date-fns/addSeconds';
 import { subMinutes } from 'date-fns/subMinutes';
+import { subSeconds } from 'date-fns/subSeconds';
 import sql from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
 import { lockEvents } from '../../db/locks.ts';
+import { enqueueJobs, type JobType } from '../../jobs/job.ts';
 import type { PaymentReconciler } from './paymentReconciler.ts';
 import { getPaymentState, updatePayment } from './paymentState.ts';
 import { setRefundStatus } from './refundStatus.ts';
 
 const REFUND_DELAY_MINUTES = 30;
+const FINAL_CHECK_LEAD_SECONDS = 5;
+
+// The interval between sweeps, plus the lead and a margin for a late sweep.
+const FINAL_CHECK_LOOKAHEAD_SECONDS = 75;
+
+export const checkExpiringHoldJob: JobType<{ bookingId: string }> = {
+  name: 'check_expiring_hold',
+  maxAttempts: 1,
+  priority: -1,
+};
+
+/** Without a final check, a payment made after a hold's last sweep would depend on its webhook. */
+async function enqueueFinalHoldChecks({ db, clock }: Infrastructure): Promise<void> {
+  const holds = await db.query<{ bookingId: string; expiresAt: Date }>(sql`
+    SELECT id AS "bookingId", hold_expires_at AS "expiresAt" FROM bookings
+    WHERE status = 'pending_payment'
+      AND hold_expires_at <= ${addSeconds(clock.now(), FINAL_CHECK_LOOKAHEAD_SECONDS)}`);
+  for (const { bookingId, expiresAt } of holds) {
+    const runAt = subSeconds(expiresAt, FINAL_CHECK_LEAD_SECONDS);
+    await enqueueJobs(db, checkExpiringHoldJob, [{ bookingId }], { runAt });
+  }
+}
 
 async function expireHolds({ db, clock, changes }: Infrastructure): Promise<void> {
   const now = clock.now();
@@ -39,6 +64,7 @@ export async function sweepPayments(
   reconcileDuePayments: PaymentReconciler,
 ): Promise<void> {
   await expireHolds(context);
+  await enqueueFinalHoldChecks(context);
   await reconcileDuePayments();
   await markDelayedRefunds(context);
 }

@@ -98,7 +98,8 @@ export function createEventChangeHandlers(context: ServerContext): JobHandler[] 
     handleJob(eventChangedJob, ({ changeId, bookingIds }) =>
       enqueueNotice(context, eventChangeNotice, {
         source: { changeId },
-        deduplicationKey: changeId,
+        // A booking is in only one of a change's jobs, so any one of them identifies the job.
+        deduplicationKey: `${changeId}:${bookingIds[0]}`,
         recipients: selectConfirmedStudentIds(bookingIds),
       }),
     ),

@@ -1,4 +1,10 @@
-import type { Refund, RefundStatus } from '@unfurl/contract';
+import {
+  needsTeacherAction,
+  type BookingEndReason,
+  type BookingStatus,
+  type Refund,
+  type RefundStatus,
+} from '@unfurl/contract';
 import sql from 'sql-template-tag';
 import type { Infrastructure, ServerContext } from '../../../context.ts';
 import { refundUpdatedJob } from '../../../jobs/domainJobs.ts';
@@ -10,8 +16,6 @@ import { findEvent } from './queries.ts';
 import { createEventLink, formatStart } from './formatting.ts';
 import { describeRefund, describeRefundProblem, type RefundText } from './refundText.ts';
 
-const LATE_PAYMENT_SENTENCE = 'Your payment arrived too late to book a place.';
-
 interface RefundSource {
   refundId: string;
   status: RefundStatus;
@@ -21,8 +25,8 @@ interface RefundDetails {
   refund: Refund;
   eventId: string;
   studentId: string | null;
-  /** The money arrived for a booking that had already failed. */
-  isLatePayment: boolean;
+  bookingStatus: BookingStatus;
+  endReason: BookingEndReason;
 }
 
 async function findRefundDetails(
@@ -31,7 +35,7 @@ async function findRefundDetails(
 ): Promise<RefundDetails | undefined> {
   const [details] = await db.query<RefundDetails>(sql`
     SELECT ${REFUND_JSON} AS refund, event_id AS "eventId", student_id AS "studentId",
-      status = 'failed' AS "isLatePayment"
+      status AS "bookingStatus", end_reason AS "endReason"
     FROM bookings booking WHERE id = (SELECT booking_id FROM refunds WHERE id = ${refundId})`);
   return details;
 }
@@ -72,9 +76,17 @@ function createRefundNotice(
   };
 }
 
-const studentNotice = createRefundNotice('refund', ({ refund, isLatePayment }) => {
-  const { heading, sentence } = describeRefund(refund);
-  return { heading, sentence: isLatePayment ? `${LATE_PAYMENT_SENTENCE} ${sentence}` : sentence };
+/** Explains a refund that follows no cancellation by the student or of the event. */
+function describeCause({ bookingStatus, endReason }: RefundDetails): string | null {
+  if (bookingStatus === 'failed') return 'Your payment arrived too late to book a place.';
+  if (endReason === 'provider_refunded') return 'Your teacher has cancelled your booking.';
+  return null;
+}
+
+const studentNotice = createRefundNotice('refund', details => {
+  const { heading, sentence } = describeRefund(details.refund);
+  const cause = describeCause(details);
+  return { heading, sentence: cause ? `${cause} ${sentence}` : sentence };
 });
 
 const teacherNotice = createRefundNotice('refund_problem', ({ refund }) =>
@@ -95,7 +107,7 @@ async function announceRefund(context: Infrastructure, refundId: string): Promis
     ...request,
     recipients: sql`SELECT ${details.studentId}::uuid`,
   });
-  if (status === 'delayed' || status === 'failed') {
+  if (needsTeacherAction(details.refund)) {
     await enqueueNotice(context, teacherNotice, {
       ...request,
       recipients: sql`SELECT teacher_id FROM events WHERE id = ${details.eventId}`,
