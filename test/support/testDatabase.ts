@@ -35,7 +35,11 @@ function createTemplateIfMissing() {
 export async function createTestDatabase() {
   await createTemplateIfMissing();
   const name = `unfurl_test_${randomBytes(6).toString('hex')}`;
-  await runAsAdmin(admin => admin.query(`CREATE DATABASE ${name} TEMPLATE ${TEMPLATE_NAME}`));
+  await runAsAdmin(async admin => {
+    await admin.query(`CREATE DATABASE ${name} TEMPLATE ${TEMPLATE_NAME}`);
+    // Test data need not survive a crash of PostgreSQL itself.
+    await admin.query(`ALTER DATABASE ${name} SET synchronous_commit = off`);
+  });
   return {
     name,
     url: getDatabaseUrl(name),

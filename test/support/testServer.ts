@@ -39,6 +39,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   };
   const context = { ...(await createDevContext(environment, clock)), ...options.adapters };
   const application = await mountApplication(context, httpServer, context.middleware);
+  const { closeJobPool, ...jobControls } = createJobControls(context, application.jobs);
 
   async function stop() {
     await application.closeSockets();
@@ -46,7 +47,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     // Requests that are still in flight fail once the pool closes.
     context.logger.level = 'silent';
     context.mailer.close();
-    await closeInfrastructure(context);
+    await Promise.all([closeInfrastructure(context), closeJobPool()]);
     await smtpServer.stop();
     await database.drop();
   }
@@ -64,7 +65,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     getMailsTo: (user: { email: string }) => inbox.filter(mail => mail.recipient === user.email),
     getPushesTo: (user: { id: string }) =>
       context.pushSender.sent.filter(push => push.userIds.includes(user.id)),
-    ...createJobControls(context.db, database.url, application.jobs),
+    ...jobControls,
     stop,
   };
 }

@@ -61,11 +61,13 @@ async function createRouteScenario(server: TestServer) {
 
 export type RouteScenario = Awaited<ReturnType<typeof createRouteScenario>>;
 
-/** GET routes change nothing, so they share one scenario. Every other route gets its own. */
+const DESTRUCTIVE_ENDPOINT_PATTERN = /^DELETE |^POST \/(blocks|refunds)|\/(cancel|publish)$/;
+
+/** A route that ends or hides one of the resources gets its own scenario. The others share one. */
 export function createScenarioLoader(server: TestServer) {
   let sharedScenario: Promise<RouteScenario> | undefined;
   return (endpoint: string) =>
-    endpoint.startsWith('GET')
-      ? (sharedScenario ??= createRouteScenario(server))
-      : createRouteScenario(server);
+    DESTRUCTIVE_ENDPOINT_PATTERN.test(endpoint)
+      ? createRouteScenario(server)
+      : (sharedScenario ??= createRouteScenario(server));
 }
