@@ -15,7 +15,7 @@ export function AppServicesProvider({
   services,
   children,
 }: AppServicesProviderProps): ReactElement {
-  const { networkMonitor, sessionManager } = services;
+  const { networkMonitor, serverClock, sessionManager } = services;
   const sessionState = useSyncExternalStore(sessionManager.subscribe, sessionManager.getState);
 
   useEffect(() => {
@@ -33,8 +33,9 @@ export function AppServicesProvider({
   }, []);
 
   useEffect(() => {
+    void serverClock.restoreOffset();
     void sessionManager.restoreSession();
-  }, [sessionManager]);
+  }, [serverClock, sessionManager]);
 
   return (
     <AppServicesContext value={services}>

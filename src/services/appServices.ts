@@ -27,11 +27,14 @@ export function createAppServices(device: Device, settings: AppSettings): AppSer
     },
     onNoResponse: () => networkMonitor.reportNoResponse(),
   });
-  const serverClock = createServerClock();
+  const serverClock = createServerClock(device);
   const networkMonitor: NetworkMonitor = createNetworkMonitor(device.connectivity, () =>
     api.get('/health', { timeoutMs: HEALTH_PROBE_TIMEOUT_MS }),
   );
   const sessionManager: SessionManager = createSessionManager(device, api);
+  networkMonitor.subscribe(() => {
+    if (networkMonitor.getState() === 'online') sessionManager.sendPendingRevocations();
+  });
 
   return { device, settings, api, serverClock, networkMonitor, sessionManager };
 }

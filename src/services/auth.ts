@@ -9,6 +9,6 @@ export function createSession(api: HttpClient, request: SessionRequest): Promise
   return api.post('/auth/session', request);
 }
 
-export function revokeSession(api: HttpClient): Promise<void> {
-  return api.delete('/auth/session');
+export function revokeSession(api: HttpClient, token: string): Promise<void> {
+  return api.delete('/auth/session', { token });
 }

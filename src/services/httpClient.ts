@@ -10,6 +10,8 @@ export interface RequestOptions {
   /** An array becomes a repeated key. Null and undefined values are omitted. */
   query?: object;
   signal?: AbortSignal;
+  /** Replaces the current session's token for this request. */
+  token?: string;
   idempotencyKey?: string;
   responseType?: 'json' | 'text';
   /** Defaults to `REQUEST_TIMEOUT_MS`, or to `UPLOAD_TIMEOUT_MS` for a FormData body. */
@@ -71,7 +73,7 @@ export function createHttpClient(clientOptions: HttpClientOptions): HttpClient {
     options: RequestOptions = {},
   ): Promise<Result> {
     const { query, signal, idempotencyKey, responseType, timeoutMs, onUploadProgress } = options;
-    const token = getToken();
+    const token = options.token ?? getToken();
     const config: AxiosRequestConfig = {
       method,
       url: `${serverUrl}${path}`,

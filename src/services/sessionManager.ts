@@ -1,12 +1,12 @@
 import { QueryObserver, type QueryClient } from '@tanstack/react-query';
 import type { SessionGrant, User } from '@unfurl/contract';
 import type { Device, Unsubscribe } from '../types/device';
-import { revokeSession } from './auth';
 import { fetchCurrentUser } from './currentUser';
 import type { HttpClient } from './httpClient';
 import { attachOfflineCache } from './offlineCache';
 import { persistedQueryKeys } from './persistedQueryKeys';
 import { createQueryClient } from './queryClient';
+import { createSessionTokens } from './sessionTokens';
 import { createStore, type ReadonlyStore } from './store';
 import { clearUserStorage, openUserStorage, type UserStorage } from './userStorage';
 
@@ -33,8 +33,9 @@ export interface SessionManager extends ReadonlyStore<SessionState> {
   signIn(grant: SessionGrant): Promise<void>;
   /** Replaces the signed-in user with a newer version from the server. */
   setUser(user: User): void;
-  /** Asks the server to revoke the token, and clears the session without waiting for it. */
+  /** Clears the session at once. Offline, the token's revocation stays pending. */
   signOut(): Promise<void>;
+  sendPendingRevocations(): void;
   /** Removes the token and all of the user's data from the phone. */
   clearSession(): Promise<void>;
 }
@@ -44,6 +45,7 @@ export function createSessionManager(device: Device, api: HttpClient): SessionMa
     status: 'restoring',
     queryClient: createQueryClient(),
   });
+  const tokens = createSessionTokens(device.tokenStore, api, reportFailure);
   let currentToken: string | null = null;
   let stopObservingUser: Unsubscribe | undefined;
 
@@ -78,13 +80,14 @@ export function createSessionManager(device: Device, api: HttpClient): SessionMa
 
   async function signIn(grant: SessionGrant): Promise<void> {
     await device.storage.setItem(USER_ID_KEY, grant.user.id).catch(reportFailure);
-    await device.tokenStore.setToken(grant.token).catch(reportFailure);
+    tokens.sendPendingRevocations();
+    await tokens.writeToken(grant.token);
     const cache = await openUserCache(grant.user.id);
     cache.queryClient.setQueryData(persistedQueryKeys.me, grant.user);
     activateSession(grant, cache);
   }
 
-  async function clearSession(): Promise<void> {
+  async function clearUserData(): Promise<void> {
     const previousState = store.getState();
     currentToken = null;
     stopObservingUser?.();
@@ -94,12 +97,15 @@ export function createSessionManager(device: Device, api: HttpClient): SessionMa
     device.crashReporter.setUserId(null);
 
     const removals = [
-      device.tokenStore.clearToken(),
       device.storage.removeItem(USER_ID_KEY),
       clearUserStorage(device.storage),
       device.notifications.clearNotifications(),
     ];
     await Promise.all(removals.map(removal => removal.catch(reportFailure)));
+  }
+
+  async function clearSession(): Promise<void> {
+    await Promise.all([tokens.writeToken(null), clearUserData()]);
   }
 
   async function resumeSession(token: string): Promise<void> {
@@ -113,7 +119,7 @@ export function createSessionManager(device: Device, api: HttpClient): SessionMa
   async function restoreSession(): Promise<void> {
     const { queryClient } = store.getState();
     store.setState({ status: 'restoring', queryClient });
-    currentToken = await device.tokenStore.getToken().catch(reportFailure);
+    currentToken = await tokens.readToken();
     if (currentToken === null) {
       store.setState({ status: 'signedOut', queryClient });
       return;
@@ -136,10 +142,9 @@ export function createSessionManager(device: Device, api: HttpClient): SessionMa
     state.queryClient.setQueryData(persistedQueryKeys.me, user);
   }
 
-  function signOut(): Promise<void> {
-    // Sign-out must work offline, where this request fails.
-    revokeSession(api).catch(() => undefined);
-    return clearSession();
+  async function signOut(): Promise<void> {
+    if (currentToken === null) return;
+    await Promise.all([tokens.revokeToken(currentToken), clearUserData()]);
   }
 
   return {
@@ -150,6 +155,7 @@ export function createSessionManager(device: Device, api: HttpClient): SessionMa
     signIn,
     setUser,
     signOut,
+    sendPendingRevocations: tokens.sendPendingRevocations,
     clearSession,
   };
 }
