@@ -47,6 +47,8 @@ export function MainTabs(): ReactElement {
       screenOptions={({ route }) => ({
         ...TAB_OPTIONS[route.name],
         headerShown: false,
+        // The bar has a fixed height, and five larger labels would not fit its width.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: palette.inkMuted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typeScale.caption,

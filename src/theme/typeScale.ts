@@ -10,6 +10,9 @@ export const fontFamilies = {
 
 const { regular, medium, semiBold, bold } = fontFamilies;
 
+/** The limit on the system's text size setting. */
+export const MAX_FONT_SCALE = 2;
+
 export const typeScale = {
   display: { fontFamily: bold, fontSize: 36, lineHeight: 42, letterSpacing: -0.8 },
   headline: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },

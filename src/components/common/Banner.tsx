@@ -7,6 +7,7 @@ import { Row, Stack } from './Layout';
 import type { Action } from './options';
 import { Text } from './Text';
 import { TONE_ICONS } from './toneIcons';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -24,6 +25,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { solid, wash } = useTheme().tones[tone];
+  useVoiceOverAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 export interface FieldTexts {
   label: string;
@@ -16,6 +17,8 @@ interface FieldProps extends FieldTexts {
 
 /** Puts a label above any control, and its hint or error below. */
 export function Field({ label, hint, error, counter, children }: FieldProps): ReactElement {
+  useVoiceOverAnnouncement(error);
+
   return (
     <Stack gap="sm">
       <Row justify="space-between">

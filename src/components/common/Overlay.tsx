@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
@@ -64,6 +65,12 @@ export function Overlay({
   useEffect(() => {
     if (visible) lastVisibleChildren.current = children;
   });
+
+  // A link or a notification tap can open another screen, which a modal must not outlive.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (visible) return navigation?.addListener('blur', () => onClose());
+  }, [navigation, visible, onClose]);
 
   if (!isPresented) return null;
 

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useContext, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { KeyboardAvoidingView, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing, type SpacingName } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { PinnedFooter } from './PinnedFooter';
 
 /** The `contentContainerStyle` of a list inside a fixed page. */
@@ -22,7 +23,7 @@ interface PageProps {
   padded?: boolean;
   /** The gap between the children of a scrolling body. */
   gap?: SpacingName;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
 }
@@ -55,10 +56,8 @@ export function Page({
     >
       {header}
       {scroll ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[
             styles.content,
@@ -67,7 +66,7 @@ export function Page({
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fixedBody, { paddingBottom: bodyInset }]}>{children}</View>
       )}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useTheme } from '../../theme';
+import { MAX_FONT_SCALE, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useFieldStyles } from './useFieldStyles';
@@ -37,6 +37,7 @@ export function SearchField({
         placeholder={label}
         placeholderTextColor={palette.inkMuted}
         cursorColor={palette.brand}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme';
 import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import type { Action } from './options';
@@ -67,14 +68,13 @@ function SheetPanel({
         </View>
       </GestureDetector>
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
+        <FormScrollView
           alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
+
           contentContainerStyle={styles.content}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

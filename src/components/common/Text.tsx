@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typeScale, useTheme, type ColorName, type TextVariant } from '../../theme';
+import { MAX_FONT_SCALE, typeScale, useTheme, type ColorName, type TextVariant } from '../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -18,7 +18,7 @@ export function Text({
   const { palette } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       // flexShrink makes text wrap inside a row instead of pushing its siblings out.
       style={[

@@ -1,8 +1,9 @@
 import { countCharacters } from '@unfurl/contract';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useTheme, type IconName } from '../../theme';
+import { MAX_FONT_SCALE, useTheme, type IconName } from '../../theme';
 import { Field, type FieldTexts } from './Field';
+import { FocusedFieldContext } from './FormScrollView';
 import { Icon } from './Icon';
 import { useFieldStyles } from './useFieldStyles';
 
@@ -27,6 +28,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useFieldStyles();
   const { palette } = useTheme();
+  const focusedFieldRef = useContext(FocusedFieldContext);
+  const boxRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   const counter = maxCharacters
     ? { count: countCharacters(inputProps.value.trim()), limit: maxCharacters }
@@ -34,6 +37,7 @@ export function TextField({
   return (
     <Field label={label} hint={hint} error={error} counter={counter}>
       <View
+        ref={boxRef}
         style={[
           styles.box,
           isFocused && styles.focused,
@@ -48,12 +52,15 @@ export function TextField({
           readOnly={disabled}
           placeholderTextColor={palette.inkMuted}
           cursorColor={palette.brand}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={event => {
+            focusedFieldRef.current = boxRef.current;
             setIsFocused(true);
             inputProps.onFocus?.(event);
           }}
           onBlur={event => {
+            if (focusedFieldRef.current === boxRef.current) focusedFieldRef.current = null;
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
@@ -105,4 +106,18 @@ test('the back button does not cancel a busy dialog', () => {
   render(<Dialog busy onCancel={onCancel} />, { wrapper: Wrapper });
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   expect(onCancel).not.toHaveBeenCalled();
+});
+
+test('a dialog is cancelled when another screen covers its own', () => {
+  const onCancel = jest.fn();
+  const navigation = { addListener: jest.fn() };
+  render(
+    <NavigationContext value={navigation}>
+      <Dialog onCancel={onCancel} />
+    </NavigationContext>,
+    { wrapper: Wrapper },
+  );
+  const [, handleBlur] = navigation.addListener.mock.calls.findLast(([type]) => type === 'blur');
+  handleBlur();
+  expect(onCancel).toHaveBeenCalledTimes(1);
 });
