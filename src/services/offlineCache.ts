@@ -6,8 +6,8 @@ import {
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import {
+  MAX_RETAINED_PAGES,
   OFFLINE_CACHE_MAX_BYTES,
-  OFFLINE_CACHE_MAX_PAGES,
   OFFLINE_CACHE_VERSION,
 } from '../config/cache';
 import { limitQueries, truncatePages, type DehydratedQuery } from './offlineCacheLimit';
@@ -43,7 +43,7 @@ function resetFetchState(query: DehydratedQuery): DehydratedQuery {
 
 function serializeClient(client: PersistedClient): string {
   const queriesByPriority = client.clientState.queries
-    .map(query => truncatePages(resetFetchState(query), OFFLINE_CACHE_MAX_PAGES))
+    .map(query => truncatePages(resetFetchState(query), MAX_RETAINED_PAGES))
     .sort((first, second) => getRootIndex(first.queryKey) - getRootIndex(second.queryKey));
   const queries = limitQueries(queriesByPriority, OFFLINE_CACHE_MAX_BYTES);
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });

@@ -1,4 +1,5 @@
-import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
+import type { DehydratedState } from '@tanstack/react-query';
+import { isInfiniteData, slicePages } from './pageRetention';
 
 export type DehydratedQuery = DehydratedState['queries'][number];
 
@@ -11,16 +12,10 @@ function estimateBytes(value: unknown): number {
   return json.length + 2 * nonAsciiCount + 1;
 }
 
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data;
-}
-
 export function truncatePages(query: DehydratedQuery, pageCount: number): DehydratedQuery {
   const { data } = query.state;
   if (!isInfiniteData(data)) return query;
-  const pages = data.pages.slice(0, pageCount);
-  const pageParams = data.pageParams.slice(0, pageCount);
-  return { ...query, state: { ...query.state, data: { pages, pageParams } } };
+  return { ...query, state: { ...query.state, data: slicePages(data, pageCount) } };
 }
 
 /**

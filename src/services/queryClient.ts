@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { QUERY_STALE_TIME_MS } from '../config/cache';
+import { dropExcessPages } from './pageRetention';
 import { persistedQueryKeys } from './persistedQueryKeys';
 
 export function createQueryClient(): QueryClient {
@@ -20,5 +21,9 @@ export function createQueryClient(): QueryClient {
   for (const queryKey of Object.values(persistedQueryKeys)) {
     queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
   }
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'observerRemoved' && query.getObserversCount() === 0) dropExcessPages(query);
+  });
+
   return queryClient;
 }

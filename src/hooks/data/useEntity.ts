@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useApi } from '../useApi';
 import { findCachedEntity, replaceCachedEntity, type Entity, type EntityKind } from './entityCache';
 import { queryKeys } from './queryKeys';
@@ -20,6 +21,8 @@ export function useEntity<Kind extends EntityKind>(
   const api = useApi();
   const queryClient = useQueryClient();
 
+  const cached = useMemo(() => findCachedEntity(queryClient, kind, id), [queryClient, kind, id]);
+
   return useQuery<Entity<Kind>>({
     queryKey: [...queryKeys[kind], id],
     async queryFn({ signal }) {
@@ -27,8 +30,8 @@ export function useEntity<Kind extends EntityKind>(
       replaceCachedEntity(queryClient, kind, entity);
       return entity;
     },
-    initialData: () => findCachedEntity(queryClient, kind, id)?.entity,
-    initialDataUpdatedAt: () => findCachedEntity(queryClient, kind, id)?.updatedAt,
+    initialData: cached?.entity,
+    initialDataUpdatedAt: cached?.updatedAt,
     staleTime: 0,
   });
 }

@@ -1,13 +1,15 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { PagedList } from '@unfurl/contract';
+import { dropExcessPages } from '../../services/pageRetention';
 
-export interface PageRequest {
+interface PageRequest {
   /** Undefined for the first page. */
   cursor: string | undefined;
   signal: AbortSignal;
@@ -30,7 +32,8 @@ function flattenPages<Item>(data: InfiniteData<PagedList<Item>>): Item[] {
 
 export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQueryResult<Item> {
   const { queryKey, fetchPage, enabled = true, keepPreviousItems = false } = options;
-  return useInfiniteQuery({
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam ?? undefined, signal }),
     initialPageParam: null as string | null,
@@ -39,4 +42,13 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuer
     placeholderData: keepPreviousItems ? keepPreviousData : undefined,
     enabled,
   });
+
+  return {
+    ...query,
+    // A manual refresh starts at, or returns to, the top of the list.
+    refetch(refetchOptions) {
+      dropExcessPages(queryClient.getQueryCache().find({ queryKey }));
+      return query.refetch(refetchOptions);
+    },
+  };
 }

@@ -1,8 +1,11 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { partialMatchKey, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { isUuid, MAX_WATCHED_EVENTS, type PagedList } from '@unfurl/contract';
 import { createStore } from '../../services/store';
 import type { Unsubscribe } from '../../types/device';
 import { queryKeys } from '../data/queryKeys';
+
+/** The cache's other event types fire on every render of a query hook, and change no list. */
+const LIST_CHANGE_TYPES = ['updated', 'observerAdded', 'observerRemoved'];
 
 /** One element per mounted `useWatchedEvent`, newest first. */
 export const eventWatchers = createStore<{ eventId: string }[]>([]);
@@ -39,7 +42,11 @@ export function subscribeToWatchedEvents(
 
   const subscriptions = [
     eventWatchers.subscribe(detectChange),
-    queryClient.getQueryCache().subscribe(detectChange),
+    queryClient.getQueryCache().subscribe(({ type, query }) => {
+      if (LIST_CHANGE_TYPES.includes(type) && partialMatchKey(query.queryKey, queryKeys.events)) {
+        detectChange();
+      }
+    }),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }
