@@ -103,8 +103,14 @@ export function selectNearestEvents(
   const { squaredChord, ...timePosition } = position ?? START_POSITION;
   if (squaredChord === null) return selectOnlineEvents(timePosition);
 
+  const inPersonEvents = selectInPersonEvents(
+    criteria,
+    circle,
+    { ...timePosition, squaredChord },
+    limit,
+  );
   return sql`(
-    ${selectInPersonEvents(criteria, circle, { ...timePosition, squaredChord }, limit)}
+    SELECT * FROM (${inPersonEvents}) in_person
     ${criteria.filters.includeOnline ? sql`UNION ALL ${selectOnlineEvents(null)}` : empty}
     LIMIT ${limit}
   )`;
