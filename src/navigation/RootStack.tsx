@@ -21,6 +21,7 @@ import { PayoutOnboardingScreen } from '../screens/payouts/PayoutOnboardingScree
 import { PayoutsScreen } from '../screens/payouts/PayoutsScreen';
 import { ScheduleSettingsScreen } from '../screens/schedule/ScheduleSettingsScreen';
 import { EventEditorScreen } from '../screens/studio/EventEditorScreen';
+import { EventPreviewScreen } from '../screens/studio/EventPreviewScreen';
 import { FollowersScreen } from '../screens/studio/FollowersScreen';
 import { ManageEventScreen } from '../screens/studio/ManageEventScreen';
 import { RegistrationsScreen } from '../screens/studio/RegistrationsScreen';
@@ -49,6 +50,7 @@ const SCREENS_BY_FLOW = {
       <Stack.Screen name="ScheduleSettings" component={ScheduleSettingsScreen} />
       <Stack.Screen name="EventEditor" component={EventEditorScreen} />
       <Stack.Screen name="ManageEvent" component={ManageEventScreen} />
+      <Stack.Screen name="EventPreview" component={EventPreviewScreen} />
       <Stack.Screen name="Registrations" component={RegistrationsScreen} />
       <Stack.Screen name="Followers" component={FollowersScreen} />
       <Stack.Screen name="Payouts" component={PayoutsScreen} />

@@ -5,3 +5,9 @@ export const persistedQueryKeys = {
   schedule: ['schedule'],
   feed: ['feed'],
 } as const;
+
+/** The lists that stay mounted from launch. `startRealtimeUpdates` starts their first refetch. */
+export const launchQueryKeys = [
+  persistedQueryKeys.feed,
+  [...persistedQueryKeys.schedule, 'upcoming'],
+];

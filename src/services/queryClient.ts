@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { QUERY_STALE_TIME_MS } from '../config/cache';
 import { dropExcessPages } from './pageRetention';
-import { persistedQueryKeys } from './persistedQueryKeys';
+import { launchQueryKeys, persistedQueryKeys } from './persistedQueryKeys';
 
 export function createQueryClient(): QueryClient {
   // With `networkMode: 'always'` an offline request fails at once. The default mode would pause it,
@@ -21,6 +21,11 @@ export function createQueryClient(): QueryClient {
   for (const queryKey of Object.values(persistedQueryKeys)) {
     queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
   }
+  for (const queryKey of launchQueryKeys) {
+    const defaults = queryClient.getQueryDefaults(queryKey);
+    queryClient.setQueryDefaults(queryKey, { ...defaults, refetchOnMount: false });
+  }
+
   queryClient.getQueryCache().subscribe(({ type, query }) => {
     if (type === 'observerRemoved' && query.getObserversCount() === 0) dropExcessPages(query);
   });

@@ -22,6 +22,9 @@ const LIVE_QUERY_KEYS = [
   queryKeys.registrations,
 ];
 
+/** Restored lists are refetched when the socket is ready, or after this delay if it is not. */
+const LAUNCH_REFETCH_TIMEOUT_MS = 2_000;
+
 interface RealtimeSession {
   userId: string;
   token: string;
@@ -43,14 +46,20 @@ export function startRealtimeUpdates(
     },
   });
 
+  const launchRefetchTimer = setTimeout(refetchAfterGap, LAUNCH_REFETCH_TIMEOUT_MS);
+
   function sendWatchedEvents(): void {
     socket.sendFrame({ type: 'watch', eventIds: listWatchedEventIds(queryClient) });
   }
 
-  /** Launching and reconnecting also start requests. Those are left to finish. */
+  /** A refetch in progress is left to finish. A request for the next page is no refetch. */
   function refetchAfterGap(): void {
-    for (const queryKey of LIVE_QUERY_KEYS) {
-      void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    const queries = LIVE_QUERY_KEYS.flatMap(queryKey =>
+      queryClient.getQueryCache().findAll({ queryKey }),
+    );
+    for (const { queryKey, state } of queries) {
+      const cancelRefetch = state.fetchMeta?.fetchMore !== undefined;
+      void queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch });
     }
   }
 
@@ -62,6 +71,7 @@ export function startRealtimeUpdates(
   function handleFrame(frame: ServerFrame): void {
     switch (frame.type) {
       case 'ready':
+        clearTimeout(launchRefetchTimer);
         sendWatchedEvents();
         return refetchAfterGap();
       case 'resync':
@@ -83,6 +93,7 @@ export function startRealtimeUpdates(
     networkMonitor.subscribe(() => networkMonitor.getState() === 'online' && socket.skipBackoff()),
   ];
   return () => {
+    clearTimeout(launchRefetchTimer);
     subscriptions.forEach(unsubscribe => unsubscribe());
     socket.close();
   };

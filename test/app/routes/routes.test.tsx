@@ -30,6 +30,7 @@ const STACK_ROUTES = [
   ['EventEditor', undefined, 'Fern Studio'],
   ['EventEditor', { eventId: 'own' }, 'Save changes'],
   ['ManageEvent', { eventId: 'own' }, 'Rooftop hatha'],
+  ['EventPreview', { eventId: 'own' }, 'Rooftop hatha'],
   ['Registrations', { eventId: 'own' }, 'Sam Student'],
   ['Followers', undefined, 'Sam Student'],
   ['Payouts', undefined, 'February 2027'],

@@ -1,5 +1,5 @@
 import { render } from '@testing-library/react-native';
-import { SERVER_TIME_HEADER, type ServerConfig } from '@unfurl/contract';
+import { SERVER_TIME_HEADER, type ServerConfig, type ServerFrame } from '@unfurl/contract';
 import axios from 'axios';
 import { App } from '../../../App';
 import type { Device } from '../../../src/types/device';
@@ -17,15 +17,31 @@ const serverConfig: ServerConfig = {
   supportEmail: null,
 };
 
+/** The route of each request since the latest `renderApp`. */
+export const requestedRoutes: string[] = [];
+
 /** Never connects, so that a component test opens no socket. */
-class IdleWebSocket extends EventTarget {
+class IdleWebSocket {
+  static latest: IdleWebSocket;
+
+  constructor() {
+    IdleWebSocket.latest = this;
+  }
+
+  send() {}
   close() {}
+}
+
+export function emitServerFrame(frame: ServerFrame) {
+  IdleWebSocket.latest.onmessage({ data: JSON.stringify(frame) });
 }
 
 function mockNetwork(responseBodies: ResponseBodies) {
   Object.assign(globalThis, { WebSocket: IdleWebSocket });
+  requestedRoutes.length = 0;
   axios.defaults.adapter = async config => {
     const route = `${config.method?.toUpperCase()} ${config.url?.replace(SERVER_URL, '')}`;
+    requestedRoutes.push(route);
     return {
       config,
       status: route in responseBodies ? 200 : 404,
