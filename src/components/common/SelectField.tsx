@@ -38,7 +38,7 @@ export function SelectField<Value extends OptionValue>({
   options,
   value,
   onChange,
-  searchable = false,
+  searchable = true,
   ...pickerProps
 }: SelectFieldProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
