@@ -109,7 +109,7 @@ export const eventInputSchema = yup.object({
 
 export type EventInput = yup.InferType<typeof eventInputSchema>;
 
-export const SERIES_SCOPES = ['single', 'following'] as const;
+const SERIES_SCOPES = ['single', 'following'] as const;
 
 /** `following` extends a call to the later dates of the event's series. */
 export type SeriesScope = (typeof SERIES_SCOPES)[number];

@@ -91,13 +91,14 @@ export function createDateField(): yup.StringSchema {
     .test('date', message, value => value == null || isCalendarDate(value));
 }
 
+export const TIME_ZONE_MESSAGE = 'Choose a time zone such as Europe/Berlin';
+
 /** Checks only the form of a zone name. The server checks that the zone exists. */
 export function createTimeZoneField(): yup.StringSchema {
-  const message = 'Choose a time zone such as Europe/Berlin';
   return yup
     .string()
-    .typeError(message)
-    .matches(/^[A-Za-z][\w+\-/]{1,63}$/, message);
+    .typeError(TIME_ZONE_MESSAGE)
+    .matches(/^[A-Za-z][\w+\-/]{1,63}$/, TIME_ZONE_MESSAGE);
 }
 
 /** An array without duplicates. A single value counts as an array of one, as in a query string. */

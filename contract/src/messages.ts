@@ -6,7 +6,7 @@ import { photoUrlField } from './photos.ts';
 import type { PersonSummary } from './users.ts';
 
 export const MAX_MESSAGE_LENGTH = 1000;
-export const MESSAGE_AUDIENCES = ['followers', 'event'] as const;
+const MESSAGE_AUDIENCES = ['followers', 'event'] as const;
 
 export type MessageAudience = (typeof MESSAGE_AUDIENCES)[number];
 

@@ -38,8 +38,8 @@ export const placeQuerySchema = pageQuerySchema.pick(['limit']).shape(
 
 export type PlaceQuery = yup.InferType<typeof placeQuerySchema>;
 
-/** The query of `GET /places/nearest`, which returns the point's town, or 404 far from any. */
-export const nearestPlaceQuerySchema = yup.object({
+/** The query of `GET /places/nearest` and `GET /studio/venue-defaults`. */
+export const pointQuerySchema = yup.object({
   lat: latitudeField.required('Enter a latitude'),
   lng: longitudeField.required('Enter a longitude'),
 });

@@ -2,7 +2,7 @@ import * as yup from 'yup';
 import { createEnumField, createIdField, createTextField } from './fields.ts';
 
 export const MAX_REPORT_DETAILS_LENGTH = 1000;
-export const REPORT_TARGET_TYPES = ['teacher', 'event', 'message'] as const;
+const REPORT_TARGET_TYPES = ['teacher', 'event', 'message'] as const;
 
 export const REPORT_REASON_LABELS = {
   spam: 'Spam or advertising',

@@ -4,7 +4,7 @@ import type { YogaEvent } from './events.ts';
 import { createEnumField, createTimeZoneField } from './fields.ts';
 import { pageQuerySchema } from './paging.ts';
 
-export const SCHEDULE_PERIODS = ['upcoming', 'past'] as const;
+const SCHEDULE_PERIODS = ['upcoming', 'past'] as const;
 
 export type SchedulePeriod = (typeof SCHEDULE_PERIODS)[number];
 

@@ -3,7 +3,7 @@ import type { Booking } from './bookings.ts';
 import type { Currency } from './currencies.ts';
 import type { YogaEvent } from './events.ts';
 import { createBooleanField, createEnumField, createTextField } from './fields.ts';
-import { latitudeField, longitudeField, type GeoPoint } from './geo.ts';
+import type { GeoPoint } from './geo.ts';
 import { pageQuerySchema } from './paging.ts';
 import { placeQuerySchema, type Place } from './places.ts';
 import type { PersonSummary } from './users.ts';
@@ -17,7 +17,7 @@ export interface StudioSummary {
   upcomingBookingCount: number;
 }
 
-export const STUDIO_EVENT_GROUPS = ['published', 'draft', 'past'] as const;
+const STUDIO_EVENT_GROUPS = ['published', 'draft', 'past'] as const;
 
 /**
  * `published` also holds cancelled events until their date. `draft` lists a series once, at its
@@ -52,12 +52,7 @@ export interface AddressMatch {
   place: Place | null;
 }
 
-/** The query of `GET /studio/venue-defaults`. */
-export const venueDefaultsQuerySchema = yup.object({
-  lat: latitudeField.required('Send lat'),
-  lng: longitudeField.required('Send lng'),
-});
-
+/** The response of `GET /studio/venue-defaults`. */
 export interface VenueDefaults {
   timezone: string;
   /** Null where the local currency is not supported. */

@@ -27,15 +27,9 @@ export interface User extends PersonSummary {
   createdAt: string;
 }
 
-export const displayNameField = createTextField({
-  noun: 'your name',
-  min: 1,
-  max: MAX_DISPLAY_NAME_LENGTH,
-});
-
 /** The body of `PATCH /me`. An omitted field keeps its value. */
 export const userPatchSchema = yup.object({
-  displayName: displayNameField,
+  displayName: createTextField({ noun: 'your name', min: 1, max: MAX_DISPLAY_NAME_LENGTH }),
   styles: createEnumListField(YOGA_STYLES),
   homeName: createTextField({ noun: 'a place', max: 200 }).nullable(),
   homeLat: latitudeField.nullable(),

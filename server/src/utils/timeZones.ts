@@ -1,8 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
+import { TIME_ZONE_MESSAGE } from '@unfurl/contract';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createFieldError } from '../http/httpError.ts';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 // ICU reports these zones under the city's former name or spelling.
 const CURRENT_CITY_NAMES: Record<string, string> = {
@@ -28,7 +27,7 @@ export function parseTimeZone(name: string, field: string): string {
   try {
     zone = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
   } catch {
-    throw createFieldError(field, 'Choose a time zone such as Europe/Berlin');
+    throw createFieldError(field, TIME_ZONE_MESSAGE);
   }
   zone = applyCurrentCityName(zone);
   canonicalZones.set(name.toLowerCase(), zone);
@@ -50,7 +49,7 @@ export function formatZoneLabel(zone: string): string {
 
 /** Returns the wall time in `zone`, such as `2027-03-16T20:30`. */
 export function formatWallTime(instant: Date, zone: string): string {
-  const shifted = new Date(instant.getTime() + tzOffset(zone, instant) * MINUTE_MS);
+  const shifted = new Date(instant.getTime() + tzOffset(zone, instant) * millisecondsInMinute);
   return shifted.toISOString().slice(0, 16);
 }
 
@@ -58,8 +57,8 @@ export function formatWallTime(instant: Date, zone: string): string {
 function listCandidateInstants(wallTime: string, zone: string): [Date, Date] {
   const wallMs = Date.parse(`${wallTime}Z`);
   const applyOffsetAt = (epochMs: number): Date =>
-    new Date(wallMs - tzOffset(zone, new Date(epochMs)) * MINUTE_MS);
-  return [applyOffsetAt(wallMs - DAY_MS), applyOffsetAt(wallMs + DAY_MS)];
+    new Date(wallMs - tzOffset(zone, new Date(epochMs)) * millisecondsInMinute);
+  return [applyOffsetAt(wallMs - millisecondsInDay), applyOffsetAt(wallMs + millisecondsInDay)];
 }
 
 /** Returns the first instant with this wall time, or null when a clock change skips it. */
@@ -76,11 +75,11 @@ export function getStartOfDate(date: string, zone: string): Date {
 
 /** Adds calendar days to a `YYYY-MM-DD` date or to a wall time, keeping the time of day. */
 export function addCalendarDays(dateOrWallTime: string, dayCount: number): string {
-  const date = new Date(Date.parse(dateOrWallTime.slice(0, 10)) + dayCount * DAY_MS);
+  const date = new Date(Date.parse(dateOrWallTime.slice(0, 10)) + dayCount * millisecondsInDay);
   return date.toISOString().slice(0, 10) + dateOrWallTime.slice(10);
 }
 
 /** Counts calendar days between the date parts of two dates or wall times. */
 export function countCalendarDays(from: string, to: string): number {
-  return (Date.parse(to.slice(0, 10)) - Date.parse(from.slice(0, 10))) / DAY_MS;
+  return (Date.parse(to.slice(0, 10)) - Date.parse(from.slice(0, 10))) / millisecondsInDay;
 }

@@ -106,7 +106,7 @@ const DISCOVER_ROUTES: Record<string, RouteCase> = {
   'GET /places/nearest': {
     ...SIGNED_IN,
     input: BERLIN,
-    schemas: [contract.nearestPlaceQuerySchema],
+    schemas: [contract.pointQuerySchema],
   },
   'GET /share/events/:id': { ...PUBLIC, resource: 'paidEvent' },
   'GET /share/teachers/:id': { ...PUBLIC, resource: 'teacher' },
@@ -180,7 +180,7 @@ const TEACHER_ROUTES: Record<string, RouteCase> = {
   'GET /studio/venue-defaults': {
     ...SIGNED_IN,
     input: BERLIN,
-    schemas: [contract.venueDefaultsQuerySchema],
+    schemas: [contract.pointQuerySchema],
   },
   'GET /studio/address-match': {
     ...SIGNED_IN,

@@ -6,7 +6,7 @@ import { logProviderError, requireProvider, type PaymentContext } from './paymen
 
 const COUNTRY_NAMES = new Intl.DisplayNames('en-GB', { type: 'region' });
 
-export async function suggestCountry(context: PaymentContext, point: GeoPoint): Promise<string> {
+async function suggestCountry(context: PaymentContext, point: GeoPoint): Promise<string> {
   const { countries } = requireProvider(context);
   const town = await findNearestTown(context.db, point);
   return countries.find(code => code === town?.countryCode) ?? countries[0];

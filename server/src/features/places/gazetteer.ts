@@ -31,7 +31,7 @@ export async function disableStatementTimeout(connection: Queryable): Promise<vo
   await connection.query(sql`SET statement_timeout = 0`);
 }
 
-async function tryLock(connection: Queryable): Promise<boolean> {
+async function tryAcquireLock(connection: Queryable): Promise<boolean> {
   const { isAcquired } = await connection.queryOne<{ isAcquired: boolean }>(
     sql`SELECT pg_try_advisory_lock(${LOCK_KEY}) AS "isAcquired"`,
   );
@@ -44,7 +44,7 @@ async function tryLock(connection: Queryable): Promise<boolean> {
  * simply repeated.
  */
 export async function ensureGazetteer(connection: Queryable, options: LoadOptions): Promise<void> {
-  while (!(await tryLock(connection))) {
+  while (!(await tryAcquireLock(connection))) {
     await sleep(LOCK_POLL_INTERVAL_MS, null, { signal: options.signal });
   }
   try {

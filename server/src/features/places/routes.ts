@@ -1,4 +1,4 @@
-import { nearestPlaceQuerySchema, placeQuerySchema } from '@unfurl/contract';
+import { pointQuerySchema, placeQuerySchema } from '@unfurl/contract';
 import type { ServerContext } from '../../context.ts';
 import type { Feature } from '../../feature.ts';
 import { HttpError } from '../../http/httpError.ts';
@@ -17,7 +17,7 @@ export function createPlacesFeature({ db }: ServerContext): Feature {
         return suggestPlaces(db, query);
       }),
       defineRoute('GET /places/nearest', async ({ request }) => {
-        const point = parseInput(nearestPlaceQuerySchema, request.query);
+        const point = parseInput(pointQuerySchema, request.query);
         await requireGazetteer(db);
         const town = await findNearestTown(db, point);
         if (!town) throw new HttpError('not_found', 'There is no town near this position.');

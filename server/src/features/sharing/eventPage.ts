@@ -9,15 +9,10 @@ import type { HtmlPage } from '../../http/htmlPage.ts';
 import { createNotFoundError } from '../../http/httpError.ts';
 import { html, type Html } from '../../utils/html.ts';
 import { createViewer } from '../../views/viewer.ts';
+import { ANONYMOUS_USER_ID } from '../accounts/anonymousUser.ts';
 import { getEvent } from '../events/getEvent.ts';
 import { getTeacher } from '../teachers/getTeacher.ts';
-import {
-  ANONYMOUS_USER_ID,
-  formatWallTimeRange,
-  renderAppButton,
-  renderHead,
-  renderStyleTags,
-} from './sharePage.ts';
+import { formatWallTimeRange, renderAppButton, renderHead, renderStyleTags } from './sharePage.ts';
 
 const DEFAULT_COVER = html`<svg
   class="cover"

@@ -12,9 +12,6 @@ import { html, Html } from '../../utils/html.ts';
 
 const STYLE_SHEET = new Html(readFileSync(new URL('sharePage.css', import.meta.url), 'utf8'));
 
-/** No user has the nil UUID, so the JSON views give this viewer only what any stranger gets. */
-export const ANONYMOUS_USER_ID = '00000000-0000-0000-0000-000000000000';
-
 // Wall times are parsed and formatted as UTC, which leaves them unchanged.
 const WALL_TIME_FORMAT = new Intl.DateTimeFormat('en-GB', {
   weekday: 'short',

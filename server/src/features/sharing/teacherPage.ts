@@ -3,14 +3,9 @@ import sql from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
 import type { HtmlPage } from '../../http/htmlPage.ts';
 import { html, type Html } from '../../utils/html.ts';
+import { ANONYMOUS_USER_ID } from '../accounts/anonymousUser.ts';
 import { getTeacher } from '../teachers/getTeacher.ts';
-import {
-  ANONYMOUS_USER_ID,
-  formatWallTimeRange,
-  renderAppButton,
-  renderHead,
-  renderStyleTags,
-} from './sharePage.ts';
+import { formatWallTimeRange, renderAppButton, renderHead, renderStyleTags } from './sharePage.ts';
 
 const MAX_EVENT_COUNT = 3;
 

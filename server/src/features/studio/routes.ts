@@ -2,10 +2,10 @@ import {
   addressMatchQuerySchema,
   checkInSchema,
   pageQuerySchema,
+  pointQuerySchema,
   registrationsQuerySchema,
   seriesScopeSchema,
   studioEventsQuerySchema,
-  venueDefaultsQuerySchema,
   type AddressMatch,
 } from '@unfurl/contract';
 import type { ServerContext } from '../../context.ts';
@@ -62,7 +62,7 @@ export function createStudioFeature(context: ServerContext): Feature {
         },
       ),
       defineTeacherRoute('GET /studio/venue-defaults', (_viewer, { request }) =>
-        getVenueDefaults(db, parseInput(venueDefaultsQuerySchema, request.query)),
+        getVenueDefaults(db, parseInput(pointQuerySchema, request.query)),
       ),
       defineTeacherRoute('GET /studio/time-zones', ({ now }) => ({
         items: listTimeZoneOptions(now),

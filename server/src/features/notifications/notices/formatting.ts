@@ -49,7 +49,7 @@ export function formatAmountMinor(money: { amountMinor: number; currency: Curren
 }
 
 export function getTeacherName(event: YogaEvent): string {
-  return event.teacher?.displayName ?? 'Your teacher';
+  return event.teacher?.displayName || 'Your teacher';
 }
 
 export function createEventLink({ settings }: Infrastructure, eventId: string): MailBlock {

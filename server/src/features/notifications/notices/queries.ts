@@ -4,14 +4,13 @@ import type { Infrastructure } from '../../../context.ts';
 import { selectEventJson } from '../../../views/eventJson.ts';
 import { IS_ACTIVE_FOLLOW } from '../../../views/messageJson.ts';
 import { createViewer } from '../../../views/viewer.ts';
-
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+import { ANONYMOUS_USER_ID } from '../../accounts/anonymousUser.ts';
 
 /** Returns the event as `userId` sees it. Without `userId` it has no link or private address. */
 export async function findEvent(
   context: Infrastructure,
   eventId: string,
-  userId = NIL_UUID,
+  userId = ANONYMOUS_USER_ID,
 ): Promise<YogaEvent | null> {
   const { event } = await context.db.queryOne<{ event: YogaEvent | null }>(sql`
     SELECT ${selectEventJson(createViewer(context, userId), sql`${eventId}`)}::json AS event`);
