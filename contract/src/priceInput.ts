@@ -7,22 +7,45 @@ export type ParsedPrice = { priceMinor: number } | { error: string };
 const PLAIN_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 // Such as 1,400.00, 1.400,00, 1 400 and 1,40,000. The two kinds of separator must differ.
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([., '’])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
+// Such as € and US$ before the amount, and € and 円 after it.
+const SYMBOL_PATTERN = /^[A-Z]{0,2}[$£¥฿\u20A0-\u20BF]|[$£¥฿円\u20A0-\u20BF]$/;
 
-/** Removes a currency symbol or this currency's code, and the dash of "12,-". */
-function stripCurrency(text: string, currency: Currency): string {
-  return text
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(currency, '')
-    .replace(/^\s*[A-Z]{0,2}[$£¥฿\u20A0-\u20BF]|[$£¥฿円\u20A0-\u20BF]\s*$/, '')
-    .trim()
-    .replace(/[.,][-–]$/, '');
+const CURRENCIES_BY_SYMBOL: Record<string, Currency[]> = {
+  $: ['AUD', 'CAD', 'CLP', 'COP', 'HKD', 'MXN', 'NZD', 'SGD', 'TWD', 'USD'],
+  NT$: ['TWD'],
+  R$: ['BRL'],
+  '£': ['GBP'],
+  '¥': ['JPY'],
+  円: ['JPY'],
+  '฿': ['THB'],
+  '€': ['EUR'],
+  '₡': ['CRC'],
+  '₩': ['KRW'],
+  '₪': ['ILS'],
+  '₱': ['PHP'],
+  '₹': ['INR'],
+};
+
+/** A symbol may follow the first letters of the currency's code, as in A$ and JP¥. */
+function isSymbolOf(symbol: string, currency: Currency): boolean {
+  const bareSymbol = currency.startsWith(symbol.slice(0, -1)) ? symbol.slice(-1) : symbol;
+  return CURRENCIES_BY_SYMBOL[bareSymbol]?.includes(currency) ?? false;
 }
 
 /** Reads a price as a person types it. */
 export function parsePrice(text: string, currency: Currency): ParsedPrice {
   const { exponent } = CURRENCIES[currency];
-  const amountText = stripCurrency(text, currency);
+  const priceText = text.normalize('NFKC').toUpperCase().replace(currency, '').trim();
+  const [symbol = ''] = SYMBOL_PATTERN.exec(priceText) ?? [];
+  if (symbol && !isSymbolOf(symbol, currency)) {
+    return { error: `This price is in ${currency}. Remove “${symbol}”, or change the currency` };
+  }
+
+  // The dash of "12,-" stands for no decimals.
+  const amountText = priceText
+    .replace(symbol, '')
+    .trim()
+    .replace(/[.,][-–]$/, '');
   if (amountText === 'FREE') return { priceMinor: 0 };
 
   const plain = PLAIN_PATTERN.exec(amountText);
