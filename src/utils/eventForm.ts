@@ -3,7 +3,6 @@ import {
   formatPlainAmount,
   parsePrice,
   type EventInput,
-  type GeoPoint,
   type Venue,
   type YogaEvent,
   type YogaStyle,
@@ -17,15 +16,11 @@ import {
   type EventFormTimes,
 } from './eventFormTimes';
 import { getWallDate } from './times';
+import type { VenuePin } from './venuePins';
 
 const DEFAULT_CAPACITY = 12;
 // A host name with a dot, such as "zoom.us/j/1" or "meet.example.com:8443".
 const SCHEMELESS_URL_PATTERN = /^[^\s/:@.]+(\.[^\s/:@.]+)+(:\d+)?([/?#]|$)/;
-
-/** A point that the teacher chose, and the address that the form had at that time. */
-export interface VenuePin extends GeoPoint {
-  address: string;
-}
 
 interface VenueValues {
   venueName: string;
@@ -132,11 +127,6 @@ export function createDuplicateValues(event: YogaEvent, today: string): EventFor
   const values = toFormValues(event);
   const date = findNextWeeklyDate(getWallDate(values.startAt), today);
   return { ...values, ...moveStart(values, replaceWallDate(values.startAt, date)) };
-}
-
-/** A pin survives an addition to its address, such as a floor, but not a different address. */
-export function isPinForAddress(pin: VenuePin, address: string): boolean {
-  return address.includes(pin.address.trim());
 }
 
 function addUrlScheme(text: string): string {

@@ -5,10 +5,10 @@ import { getEditLimits, isEventMove } from '../../../src/utils/eventEdits';
 import {
   createDuplicateValues,
   createNewEventValues,
-  isPinForAddress,
   parseEventForm,
   toFormValues,
 } from '../../../src/utils/eventForm';
+import { isPinForAddress } from '../../../src/utils/venuePins';
 
 const EVENT = {
   title: 'Slow flow',
@@ -47,14 +47,12 @@ test('an unedited form gives back the event’s own fields', () => {
 });
 
 test('saving again changes no price in any currency', () => {
-  const prices = fc
-    .constantFrom(...CURRENCY_CODES)
-    .chain(currency =>
-      fc.record({
-        currency: fc.constant(currency),
-        priceMinor: fc.integer({ min: CURRENCIES[currency].minimumMinor, max: MAX_PRICE_MINOR }),
-      }),
-    );
+  const prices = fc.constantFrom(...CURRENCY_CODES).chain(currency =>
+    fc.record({
+      currency: fc.constant(currency),
+      priceMinor: fc.integer({ min: CURRENCIES[currency].minimumMinor, max: MAX_PRICE_MINOR }),
+    }),
+  );
   fc.assert(
     fc.property(prices, price => {
       expect(parseEventForm(toFormValues({ ...EVENT, ...price })).input).toMatchObject(price);

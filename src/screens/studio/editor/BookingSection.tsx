@@ -32,6 +32,11 @@ export function BookingSection({ limits }: { limits: EditLimits }): ReactElement
     if (suggestedCurrency && !isChosen) resetField('currency', { defaultValue: suggestedCurrency });
   }, [suggestedCurrency, isChosen, resetField]);
 
+  // Otherwise a later change of venue would give the typed amount another value.
+  function keepCurrency(): void {
+    if (suggestedCurrency) setFieldValues(form, { isCurrencyChosen: true });
+  }
+
   function getPriceHint(): string {
     if (hasBookings) return 'The price and currency are fixed because people have booked.';
     if (config?.paymentsEnabled === false)
@@ -47,21 +52,12 @@ export function BookingSection({ limits }: { limits: EditLimits }): ReactElement
         icon="account-multiple-outline"
         hint={
           hasBookings
-            ? `${formatCount(takenSeatCount, 'place is', 'places are')} taken, so you cannot offer fewer.`
+            ? `${formatCount(takenSeatCount, 'place is', 'places are')} taken, so you can’t offer fewer.`
             : undefined
         }
         inputMode="numeric"
         returnKeyType="done"
         selectTextOnFocus
-      />
-      <EditorTextField
-        name="price"
-        label="Price"
-        icon="ticket-outline"
-        hint={getPriceHint()}
-        disabled={hasBookings}
-        inputMode="decimal"
-        returnKeyType="done"
       />
       <EditorField name="currency">
         {field => (
@@ -76,6 +72,16 @@ export function BookingSection({ limits }: { limits: EditLimits }): ReactElement
           />
         )}
       </EditorField>
+      <EditorTextField
+        name="price"
+        label="Price"
+        icon="ticket-outline"
+        hint={getPriceHint()}
+        disabled={hasBookings}
+        inputMode="decimal"
+        returnKeyType="done"
+        onChangeText={keepCurrency}
+      />
     </Section>
   );
 }

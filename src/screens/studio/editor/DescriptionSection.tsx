@@ -22,7 +22,9 @@ export function DescriptionSection({ onUploadingChange }: DescriptionSectionProp
         {field => (
           <PhotoField
             variant="wide"
-            hint="Without a photo, we draw a cover in your style’s colours."
+            hint={
+              field.value ? undefined : 'Without a photo, we draw a cover in your style’s colours.'
+            }
             onUploadingChange={onUploadingChange}
             {...field}
           />

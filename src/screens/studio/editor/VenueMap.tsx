@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { Banner, FactRow, Stack } from '../../../components/common';
 import { LocationMap } from '../../../components/maps/LocationMap';
 import { useIsMapAvailable } from '../../../components/maps/useIsMapAvailable';
+import { formatPlaceContext } from '../../../utils/places';
 import { joinParts } from '../../../utils/text';
 import { setFieldValues, useEventFormContext } from './useEventForm';
 import { usePrimaryPoint, useVenueLocation, type VenueStatus } from './useVenueLocation';
@@ -79,7 +80,10 @@ export function VenueMap(): ReactElement | null {
           onPointChange={placePin}
         />
       )}
-      <VenueNotice status={status} matchName={joinParts([match?.name, match?.country], ', ')} />
+      <VenueNotice
+        status={status}
+        matchName={match ? `${match.name}, ${formatPlaceContext(match)}` : ''}
+      />
     </Stack>
   );
 }

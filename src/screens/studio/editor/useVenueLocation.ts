@@ -20,20 +20,24 @@ export function usePrimaryPoint(): GeoPoint | null {
   return teacher && { lat: teacher.primaryLat, lng: teacher.primaryLng };
 }
 
-/** Geocodes the form's address as it is typed, unless the teacher has placed the pin. */
+function getMatchStatus({ precision }: Place): VenueStatus {
+  return precision === 'address' ? 'exact' : 'approximate';
+}
+
+/** Geocodes the form's address as it is typed, unless the teacher has chosen the pin. */
 export function useVenueLocation(): VenueLocation {
   const { control } = useEventFormContext();
   const [address, pin] = useWatch({ control, name: ['address', 'pin'] });
   const searchText = pin ? '' : address.trim();
   const debouncedText = useDebouncedValue(searchText);
   const { data, error, isFetching } = useAddressMatch(debouncedText);
-  const match = data?.place ?? null;
+  const match = pin?.place ?? data?.place ?? null;
 
   function getStatus(): VenueStatus {
-    if (pin) return 'pinned';
+    if (pin) return pin.place ? getMatchStatus(pin.place) : 'pinned';
     if (searchText === '') return 'empty';
     if (isFetching || searchText !== debouncedText) return 'searching';
-    if (match) return match.precision === 'address' ? 'exact' : 'approximate';
+    if (match) return getMatchStatus(match);
     return error ? 'failed' : 'unmatched';
   }
 
