@@ -24,7 +24,7 @@ export function PayoutBanner(): ReactElement {
         tone="caution"
         icon="cash-refund"
         title="A refund needs your attention"
-        message="A student has not had their money back yet."
+        message="A student hasn’t had their money back yet."
         action={{ label: 'See refunds', onPress: openPayouts }}
       />
     );

@@ -29,7 +29,7 @@ export function RefundActions({ refund, studentName }: RefundActionsProps): Reac
 
   const amount = formatMoney(refund.amountMinor, refund.currency);
   const consequence =
-    refund.status === 'delayed' ? DOUBLE_PAYMENT_WARNING : 'This cannot be undone.';
+    refund.status === 'delayed' ? DOUBLE_PAYMENT_WARNING : 'This can’t be undone.';
   return (
     <Stack gap="sm">
       <Button
@@ -51,7 +51,7 @@ export function RefundActions({ refund, studentName }: RefundActionsProps): Reac
         visible={isDialogOpen}
         icon="hand-coin-outline"
         title={`Did you repay ${amount}?`}
-        message={`We will tell ${studentName} that you repaid them yourself. ${consequence}`}
+        message={`We’ll tell ${studentName} that you repaid them yourself. ${consequence}`}
         confirmLabel="Mark as repaid"
         cancelLabel="Not yet"
         busy={repayment.isPending}

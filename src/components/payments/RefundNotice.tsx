@@ -63,8 +63,8 @@ const WORDING_BY_STATUS: Record<RefundStatus, RefundWording> = {
     tone: 'caution',
     icon: 'bank-outline',
     formatTitle: amount => `${amount} payment disputed`,
-    student: 'Your bank decides what is returned, so we do not refund it as well.',
-    teacher: 'Their bank decides what is returned, so we do not refund it as well.',
+    student: 'Your bank decides what is returned, so we don’t refund it as well.',
+    teacher: 'Their bank decides what is returned, so we don’t refund it as well.',
   },
 };
 

@@ -1,6 +1,14 @@
 import { teacherProfileSchema, userPatchSchema, type User } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { Button, Divider, FormTextField, Page, showToast, TopBar } from '../../components/common';
+import {
+  Button,
+  Divider,
+  FormTextField,
+  Page,
+  Section,
+  showToast,
+  TopBar,
+} from '../../components/common';
 import { OfflineBar } from '../../components/data';
 import type { ProfileChanges } from '../../hooks/data/useAccount';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -53,11 +61,16 @@ export function EditAccountScreen({ navigation }: StackScreenProps<'EditAccount'
       />
       {form.getValues('teacherProfile') && (
         <>
-          <TeacherFields form={form} />
           <Divider />
+          <Section title="Your teaching" subtitle="Anyone can see this." gap="lg">
+            <TeacherFields form={form} />
+          </Section>
         </>
       )}
-      <PracticeFields form={form} />
+      <Divider />
+      <Section title="Your practice" subtitle="Only you see this." gap="lg">
+        <PracticeFields form={form} />
+      </Section>
       {discardDialog}
     </Page>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card, IconDisc, Stack, Text } from '../../../components/common';
+import { IconList } from '../../../components/forms/IconList';
 import { useSavedTeacherProfile } from '../../../hooks/data/useAccount';
 import { useCurrentUser } from '../../../hooks/useSession';
-import { IconList } from './IconList';
 
 const REMOVED_ITEMS = [
   'Your name, e-mail address and photos',
@@ -19,7 +19,7 @@ const RETAINED_ITEMS = ['Past bookings and payments, without your name'];
 
 const RETAINED_TEACHER_ITEMS = [
   'Events you taught, in your students’ history, under a plain title',
-  'Your payout account, which you close with the payment provider',
+  'Your payout account, which you close with the payment service',
 ];
 
 export function DeletionSummary(): ReactElement {

@@ -21,7 +21,7 @@ function HomeAreaField({ form }: { form: ProfileForm }): ReactElement {
   return (
     <PlaceField
       label="Home area"
-      hint="Discover starts here. Nobody else sees it."
+      hint="Discover starts here."
       clearLabel="No home area"
       value={hasHome ? { name: homeName ?? 'Home', lat: homeLat, lng: homeLng } : null}
       onChange={handleChange}

@@ -1,9 +1,9 @@
 import type { TeacherProfileInput } from '@unfurl/contract';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Banner, Button, Card, IconDisc, Page, Row, Text } from '../../../components/common';
+import { IconList } from '../../../components/forms/IconList';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
-import { IconList } from './IconList';
 import { ProfilePhotoField } from './ProfilePhotoField';
 import { TeacherFields } from './TeacherFields';
 import { useProfileForm } from './useProfileForm';
@@ -27,7 +27,7 @@ function BenefitsCard(): ReactElement {
       <Row gap="md">
         <IconDisc icon="storefront-outline" size={44} solid />
         <Text role="heading" variant="heading">
-          Open your Studio
+          Open your studio
         </Text>
       </Row>
       <IconList items={BENEFITS} icon="check" color="brand" />

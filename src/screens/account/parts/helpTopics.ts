@@ -54,7 +54,7 @@ export const HELP_TOPICS: { title: string; entries: HelpEntry[] }[] = [
       {
         question: 'What does it cost to teach?',
         answer:
-          'Unfurl takes nothing. The payment provider takes its card fee from each payment, and keeps that fee when a booking is refunded.',
+          'Unfurl takes nothing. The payment service takes its card fee from each payment, and keeps that fee when a booking is refunded.',
       },
     ],
   },

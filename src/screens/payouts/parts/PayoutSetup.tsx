@@ -1,6 +1,7 @@
 import type { PayoutAccount } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { Card, Icon, IconDisc, Row, SelectField, Stack, Text } from '../../../components/common';
+import { Card, IconDisc, SelectField, Stack, Text } from '../../../components/common';
+import { IconList } from '../../../components/forms/IconList';
 import { getPayoutWording } from '../../../components/payments/payoutWording';
 
 const BENEFITS = [
@@ -28,23 +29,18 @@ export function PayoutSetup({ account, country, onCountryChange }: PayoutSetupPr
           {message}
         </Text>
       </Stack>
+      <Card>
+        <IconList items={BENEFITS} icon="check" color="brand" />
+      </Card>
       <SelectField
         label="Country"
         icon="earth"
-        hint="Where you run your business. It cannot change once you have sent your details."
+        hint="Where you run your business. It can’t change once you’ve sent your details."
         searchable
         options={account.countries.map(({ code, name }) => ({ value: code, label: name }))}
         value={country}
         onChange={onCountryChange}
       />
-      <Card variant="outlined">
-        {BENEFITS.map(benefit => (
-          <Row key={benefit} gap="md" align="flex-start">
-            <Icon name="check-circle" color="brand" />
-            <Text variant="detail">{benefit}</Text>
-          </Row>
-        ))}
-      </Card>
     </>
   );
 }

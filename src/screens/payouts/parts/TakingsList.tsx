@@ -1,62 +1,15 @@
-import { formatMoney, type MonthlyTakings } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import {
-  Card,
-  DetailRow,
-  EmptyView,
-  ProgressBar,
-  Row,
-  Section,
-  Text,
-} from '../../../components/common';
+import { EmptyView, Section } from '../../../components/common';
 import { QueryView } from '../../../components/data';
 import { useTakings } from '../../../hooks/data/usePayouts';
-import { formatCalendarDate } from '../../../utils/calendarDates';
-import { formatCount } from '../../../utils/numbers';
+import { groupTakingsByCurrency } from '../../../utils/takings';
 import { NextPageButton } from './NextPageButton';
 import { PayoutCardSkeleton } from './PayoutStatusCard';
+import { TakingsCard } from './TakingsCard';
 
 interface TakingsListProps {
   /** When false, the section appears only once there are takings. */
   showsEmptyState: boolean;
-}
-
-interface TakingsCardProps {
-  takings: MonthlyTakings;
-  allTakings: MonthlyTakings[];
-}
-
-function computeNetMinor({ paidMinor, returnedMinor }: MonthlyTakings): number {
-  return paidMinor - returnedMinor;
-}
-
-function TakingsCard({ takings, allTakings }: TakingsCardProps): ReactElement {
-  const { month, currency, paymentCount, paidMinor, returnedMinor } = takings;
-  const comparableTakings = allTakings.filter(other => other.currency === currency);
-  return (
-    <Card gap="sm">
-      <Row accessible wrap justify="space-between">
-        <Text variant="bodyStrong">{formatCalendarDate(`${month}-01`, 'MMMM yyyy')}</Text>
-        <Text variant="price" color="brand">
-          {formatMoney(computeNetMinor(takings), currency)}
-        </Text>
-      </Row>
-      {comparableTakings.length > 1 && (
-        <ProgressBar
-          label="Compared with your best month"
-          value={computeNetMinor(takings)}
-          max={Math.max(1, ...comparableTakings.map(computeNetMinor))}
-        />
-      )}
-      <DetailRow
-        label={formatCount(paymentCount, 'payment')}
-        value={formatMoney(paidMinor, currency)}
-      />
-      {returnedMinor > 0 && (
-        <DetailRow label="Refunds and disputes" value={formatMoney(-returnedMinor, currency)} />
-      )}
-    </Card>
-  );
 }
 
 export function TakingsList({ showsEmptyState }: TakingsListProps): ReactElement | null {
@@ -68,8 +21,8 @@ export function TakingsList({ showsEmptyState }: TakingsListProps): ReactElement
       <QueryView query={takingsQuery} skeleton={<PayoutCardSkeleton count={2} />}>
         {items =>
           items.length > 0 ? (
-            items.map(item => (
-              <TakingsCard key={item.month + item.currency} takings={item} allTakings={items} />
+            groupTakingsByCurrency(items).map(series => (
+              <TakingsCard key={series.currency} {...series} />
             ))
           ) : (
             <EmptyView

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Icon, Row, Stack, Text } from '../../../components/common';
-import type { ColorName, IconName } from '../../../theme';
+import { Icon, Row, Stack, Text } from '../common';
+import type { ColorName, IconName } from '../../theme';
 
 interface IconListProps {
   items: string[];
