@@ -26,7 +26,7 @@ export function ComposerScreen({ navigation, route }: StackScreenProps<'Composer
   const isOffline = useIsOffline();
   const sending = useSendMessage();
   const { discardDialog, skipConfirmation } = useDiscardConfirmation(
-    text.trim() !== '' || photo.field.value !== null,
+    text.trim() !== '' || photo.field.value !== null || isUploading,
   );
 
   function submitMessage(input: MessageInput): void {

@@ -1,9 +1,10 @@
 import type { Follower } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { Card, EmptyView, Page, TopBar } from '../../components/common';
+import { EmptyView, Page, TopBar } from '../../components/common';
 import { OfflineBar, PagedListView } from '../../components/data';
 import { SafetyMenu } from '../../components/safety/SafetyMenu';
 import { ShareButton } from '../../components/sharing/ShareButton';
+import { useShareLink, type ShareTarget } from '../../components/sharing/useShareLink';
 import { PersonRow, PersonRowSkeleton } from '../../components/teachers/PersonRow';
 import { useFollowers, useStudioSummary } from '../../hooks/data/useStudio';
 import { useNow } from '../../hooks/useNow';
@@ -13,22 +14,21 @@ import { formatDate, toCalendarDate } from '../../utils/calendarDates';
 import { formatPersonName } from '../../utils/names';
 import { formatCount } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
+import { GroupedListItem } from './parts/GroupedListItem';
 
-function FollowerCard({ follower, now }: { follower: Follower; now: Date }): ReactElement {
+function FollowerRow({ follower, now }: { follower: Follower; now: Date }): ReactElement {
   const navigation = useStackNavigation();
   const name = formatPersonName(follower);
   const followDate = formatDate(toCalendarDate(new Date(follower.followedAt)), now);
   const openProfile = (): void => navigation.navigate('Teacher', { teacherId: follower.id });
   return (
-    <Card padding="md">
-      <PersonRow
-        name={name}
-        photoUrl={follower.photoUrl}
-        subtitle={joinParts([follower.isTeacher && 'Teacher', `Since ${followDate}`])}
-        onPress={follower.isTeacher ? openProfile : undefined}
-        trailing={<SafetyMenu key={follower.id} person={follower} label={`Options for ${name}`} />}
-      />
-    </Card>
+    <PersonRow
+      name={name}
+      photoUrl={follower.photoUrl}
+      subtitle={joinParts([follower.isTeacher && 'Teacher', `Since ${followDate}`])}
+      onPress={follower.isTeacher ? openProfile : undefined}
+      trailing={<SafetyMenu key={follower.id} person={follower} label={`Options for ${name}`} />}
+    />
   );
 }
 
@@ -37,6 +37,9 @@ export function FollowersScreen(): ReactElement {
   const now = useNow();
   const query = useFollowers();
   const { data: summary } = useStudioSummary();
+  const shareLink = useShareLink();
+  const profile: ShareTarget = { collection: 'teachers', id: user.id, title: user.displayName };
+  const followers = query.data ?? [];
   return (
     <Page
       scroll={false}
@@ -45,7 +48,7 @@ export function FollowersScreen(): ReactElement {
           <TopBar
             title="Followers"
             subtitle={summary && formatCount(summary.followerCount, 'person', 'people')}
-            actions={<ShareButton collection="teachers" id={user.id} title={user.displayName} />}
+            actions={<ShareButton {...profile} />}
           />
           <OfflineBar updatedAt={query.dataUpdatedAt} />
         </>
@@ -53,15 +56,21 @@ export function FollowersScreen(): ReactElement {
     >
       <PagedListView
         query={query}
-        data={query.data}
+        data={followers}
         keyExtractor={follower => follower.id}
-        renderItem={({ item }) => <FollowerCard follower={item} now={now} />}
+        renderItem={({ item, index }) => (
+          <GroupedListItem index={index} itemCount={followers.length}>
+            <FollowerRow follower={item} now={now} />
+          </GroupedListItem>
+        )}
+        ItemSeparatorComponent={null}
         skeleton={<PersonRowSkeleton />}
         empty={
           <EmptyView
             icon="account-heart-outline"
             title="No followers yet"
-            message="Share your profile with your students. Followers see your events and messages in their feed."
+            message="Followers see your events and messages in their feed."
+            action={{ label: 'Share my profile', onPress: () => shareLink(profile) }}
           />
         }
       />

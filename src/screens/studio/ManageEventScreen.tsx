@@ -9,7 +9,9 @@ import { useNow } from '../../hooks/useNow';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { StackScreenProps } from '../../types/routes';
 import { isEventEditable } from '../../utils/eventEdits';
-import { EventActionList } from './parts/EventActionList';
+import { AttendanceCard } from './parts/AttendanceCard';
+import { EventActionTiles } from './parts/EventActionTiles';
+import { EventRemovalRow } from './parts/EventRemovalRow';
 import { OwnEventSummary } from './parts/OwnEventSummary';
 
 function MainAction({ event, now }: { event: YogaEvent; now: Date }): ReactElement {
@@ -39,7 +41,7 @@ export function ManageEventScreen({ route }: StackScreenProps<'ManageEvent'>): R
 
   return (
     <Page
-      gap="lg"
+      gap="md"
       refreshControl={refreshControl}
       header={
         <>
@@ -53,7 +55,9 @@ export function ManageEventScreen({ route }: StackScreenProps<'ManageEvent'>): R
         {event => (
           <>
             <OwnEventSummary event={event} now={now} />
-            <EventActionList event={event} now={now} />
+            {event.publishedAt !== null && <AttendanceCard event={event} />}
+            <EventActionTiles event={event} now={now} />
+            <EventRemovalRow event={event} now={now} />
           </>
         )}
       </QueryView>

@@ -1,35 +1,22 @@
 import type { Registration } from '@unfurl/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Banner,
-  Button,
-  Card,
-  EmptyView,
-  Page,
-  Row,
-  SearchField,
-  Stack,
-  TopBar,
-} from '../../components/common';
+import { Banner, Card, EmptyView, Page, SearchField, Stack, TopBar } from '../../components/common';
 import { OfflineBar, PagedListView, showErrorToast } from '../../components/data';
 import { PersonRowSkeleton } from '../../components/teachers/PersonRow';
 import { useEvent } from '../../hooks/data/useEvent';
-import {
-  useCheckIn,
-  useRegistrations,
-  useShareRegistrations,
-} from '../../hooks/data/useRegistrations';
+import { useCheckIn, useRegistrations } from '../../hooks/data/useRegistrations';
 import { useEventStats } from '../../hooks/data/useStudio';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import type { StackScreenProps } from '../../types/routes';
-import { formatEventDay } from '../../utils/eventTimes';
-import { joinParts } from '../../utils/text';
 import { CapacityBar } from './parts/CapacityBar';
-import { RegistrationCard } from './parts/RegistrationCard';
+import { EventIdentity } from './parts/EventIdentity';
+import { GroupedListItem } from './parts/GroupedListItem';
+import { RegistrationRow } from './parts/RegistrationRow';
+import { RegistrationsFooter } from './parts/RegistrationsFooter';
 
 function EmptyRegistrations({ isFiltered }: { isFiltered: boolean }): ReactElement {
   return isFiltered ? (
@@ -42,7 +29,7 @@ function EmptyRegistrations({ isFiltered }: { isFiltered: boolean }): ReactEleme
     <EmptyView
       icon="clipboard-text-outline"
       title="No registrations"
-      message="People appear here as they book, ready to be ticked in at the door."
+      message="People appear here as they book, ready to be checked in at the door."
     />
   );
 }
@@ -60,45 +47,28 @@ export function RegistrationsScreen({
   const { data: stats, refetch: refetchStats } = useEventStats(eventId, 'single');
   const { query, registrations } = useRegistrations(eventId, debouncedText);
   const checkIn = useCheckIn(eventId);
-  const csvExport = useShareRegistrations();
+  const isFiltered = searchText !== '' || debouncedText !== '' || query.isPlaceholderData;
+  const isEmpty = query.data?.length === 0 && !isFiltered;
 
   function toggleCheckIn({ id, checkedIn }: Registration): void {
     checkIn.mutateAsync({ bookingId: id, checkedIn: !checkedIn }).catch(showErrorToast);
   }
 
-  const footer = event && (
-    <Row>
-      <Button
-        label="Export CSV"
-        variant="outline"
-        fill
-        busy={csvExport.isPending}
-        disabled={isOffline}
-        onPress={() => csvExport.mutate(event, { onError: showErrorToast })}
-      />
-      {event.bookedCount > 0 && (
-        <Button
-          label="Message"
-          aria-label="Message attendees"
-          icon="message-text-outline"
-          fill
-          onPress={() => navigation.navigate('Composer', { eventId })}
-        />
-      )}
-    </Row>
-  );
-
   const listHeader = (
     <Stack style={styles.listHeader}>
-      {event?.status === 'cancelled' && (
-        <Banner tone="neutral" icon="calendar-remove" message="This event is cancelled." />
-      )}
-      {event && event.status !== 'cancelled' && (
+      {event && (
         <Card>
-          <CapacityBar event={event} detail={stats ? `${stats.checkedInCount} checked in` : ''} />
+          <EventIdentity event={event} now={now} />
+          {event.status === 'cancelled' ? (
+            <Banner tone="neutral" icon="calendar-remove" message="This event is cancelled." />
+          ) : (
+            <CapacityBar event={event} detail={stats ? `${stats.checkedInCount} checked in` : ''} />
+          )}
         </Card>
       )}
-      <SearchField label="Search by name" value={searchText} onChangeText={setSearchText} />
+      {!isEmpty && (
+        <SearchField label="Search by name" value={searchText} onChangeText={setSearchText} />
+      )}
     </Stack>
   );
 
@@ -107,26 +77,26 @@ export function RegistrationsScreen({
       scroll={false}
       header={
         <>
-          <TopBar
-            title="Registrations"
-            subtitle={event && joinParts([formatEventDay(event, now), event.title])}
-          />
+          <TopBar title="Registrations" />
           <OfflineBar updatedAt={query.dataUpdatedAt} />
         </>
       }
-      footer={footer}
+      footer={event && !isEmpty && <RegistrationsFooter event={event} />}
     >
       <PagedListView
         query={query}
         data={registrations}
         keyExtractor={registration => registration.id}
-        renderItem={({ item }) => (
-          <RegistrationCard registration={item} disabled={isOffline} onToggle={toggleCheckIn} />
+        renderItem={({ item, index }) => (
+          <GroupedListItem index={index} itemCount={registrations.length}>
+            <RegistrationRow registration={item} disabled={isOffline} onToggle={toggleCheckIn} />
+          </GroupedListItem>
         )}
+        ItemSeparatorComponent={null}
         onRefresh={() => void Promise.all([refetchEvent(), refetchStats()])}
         ListHeaderComponent={listHeader}
         skeleton={<PersonRowSkeleton />}
-        empty={<EmptyRegistrations isFiltered={debouncedText !== ''} />}
+        empty={<EmptyRegistrations isFiltered={isFiltered} />}
       />
     </Page>
   );

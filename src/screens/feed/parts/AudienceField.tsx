@@ -1,16 +1,13 @@
 import type { MessageInput } from '@unfurl/contract';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { Field, RadioCard, Stack } from '../../../components/common';
+import { Field, PickerField, RadioCard, Stack } from '../../../components/common';
 import { useEvent } from '../../../hooks/data/useEvent';
 import { useAudienceSize } from '../../../hooks/data/useMessages';
 import { useNow } from '../../../hooks/useNow';
 import { formatEventStart } from '../../../utils/eventTimes';
 import { formatCount } from '../../../utils/numbers';
-import { joinParts } from '../../../utils/text';
 import { AudienceEventSheet } from './AudienceEventSheet';
-
-const EVENT_OPTION = { icon: 'calendar-check', label: 'Attendees of an event' } as const;
 
 function useReachLabel(eventId: string | null): string | undefined {
   const { data } = useAudienceSize(eventId);
@@ -19,21 +16,18 @@ function useReachLabel(eventId: string | null): string | undefined {
   return `Reaches ${formatCount(data.recipientCount, 'person', 'people')}`;
 }
 
-function SelectedEventCard({
-  eventId,
-  onPress,
-}: {
-  eventId: string;
-  onPress: () => void;
-}): ReactElement {
+function EventPicker({ eventId, onPress }: { eventId: string; onPress: () => void }): ReactElement {
   const { data: event } = useEvent(eventId);
-  const reachLabel = useReachLabel(eventId);
   const now = useNow();
-  const description = joinParts(
-    [event?.title, event && formatEventStart(event, now), reachLabel],
-    '\n',
+  return (
+    <PickerField
+      label="Event"
+      icon="calendar-blank-outline"
+      value={event?.title}
+      hint={event && formatEventStart(event, now)}
+      onPress={onPress}
+    />
   );
-  return <RadioCard {...EVENT_OPTION} description={description} selected onPress={onPress} />;
 }
 
 /** The event audience is selected by choosing an event, so it never lacks one. */
@@ -43,6 +37,7 @@ export function AudienceField({ control }: { control: Control<MessageInput> }): 
   const followerReachLabel = useReachLabel(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const eventId = event.field.value;
+  const selectedReachLabel = useReachLabel(eventId);
   const openSheet = (): void => setIsSheetOpen(true);
 
   function selectAudience(selectedEventId: string | null): void {
@@ -52,32 +47,32 @@ export function AudienceField({ control }: { control: Control<MessageInput> }): 
   }
 
   return (
-    <Field label="Send to" error={event.fieldState.error?.message}>
-      <Stack role="radiogroup" aria-label="Send to" gap="sm">
-        <RadioCard
-          icon="account-multiple-outline"
-          label="All followers"
-          description={followerReachLabel ?? 'Everyone who follows you'}
-          selected={!eventId}
-          onPress={() => selectAudience(null)}
-        />
-        {eventId ? (
-          <SelectedEventCard eventId={eventId} onPress={openSheet} />
-        ) : (
+    <>
+      <Field label="Send to" error={event.fieldState.error?.message}>
+        <Stack role="radiogroup" aria-label="Send to" gap="sm">
           <RadioCard
-            {...EVENT_OPTION}
-            description="They get an e-mail too"
-            selected={false}
+            icon="account-multiple-outline"
+            label="All followers"
+            description={followerReachLabel ?? 'Everyone who follows you'}
+            selected={!eventId}
+            onPress={() => selectAudience(null)}
+          />
+          <RadioCard
+            icon="calendar-check"
+            label="Attendees of an event"
+            description={(eventId && selectedReachLabel) || 'They get an e-mail too'}
+            selected={eventId !== null}
             onPress={openSheet}
           />
-        )}
-      </Stack>
+        </Stack>
+      </Field>
+      {eventId !== null && <EventPicker eventId={eventId} onPress={openSheet} />}
       <AudienceEventSheet
         visible={isSheetOpen}
         selectedId={eventId}
         onSelect={selectAudience}
         onClose={() => setIsSheetOpen(false)}
       />
-    </Field>
+    </>
   );
 }

@@ -34,7 +34,7 @@ export function SentMessageCard({
   const styles = useStyles();
   const isOffline = useIsOffline();
   return (
-    <Card gap="none" style={styles.card}>
+    <Card gap="none">
       <Touchable feedback="card" onPress={onPress}>
         <Stack>
           {message.eventTitle ? (
@@ -70,8 +70,7 @@ export function SentMessageCard({
 }
 
 const useStyles = createThemedStyles(({ palette, radii, spacing }) => ({
-  card: { paddingBottom: spacing.xs },
-  footer: { marginRight: -spacing.md },
+  footer: { marginRight: -spacing.md, marginBottom: -spacing.md },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,

@@ -82,7 +82,7 @@ export function CancelEventSheet({ event, visible, onClose }: EventDialogProps):
           />
         )}
         <Text variant="detail" color="inkMuted">
-          A cancellation cannot be undone.
+          A cancellation can’t be undone.
         </Text>
       </Stack>
     </Sheet>

@@ -22,8 +22,8 @@ export function DeleteDraftDialog({ event, visible, onClose }: EventDialogProps)
       title="Delete this draft?"
       message={
         event.seriesId
-          ? 'All its weekly dates go with it. This cannot be undone.'
-          : 'This cannot be undone.'
+          ? 'All its weekly dates go with it. This can’t be undone.'
+          : 'This can’t be undone.'
       }
       confirmLabel="Delete draft"
       cancelLabel="Keep it"

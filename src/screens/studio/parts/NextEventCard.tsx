@@ -1,26 +1,16 @@
 import type { YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import {
-  Button,
-  Card,
-  FactRow,
-  Row,
-  Stack,
-  StatusPill,
-  Text,
-  Touchable,
-} from '../../../components/common';
-import { EventThumbnail } from '../../../components/events/EventCover';
+import { Button, Card, Row, StatusPill, Text, Touchable } from '../../../components/common';
+import { useShareLink } from '../../../components/sharing/useShareLink';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
-import { formatEventLocation, getEventLocationIcon } from '../../../utils/eventLabels';
+import { hasEventStarted } from '../../../utils/eventActions';
 import { formatEventProgress } from '../../../utils/eventProgress';
-import { formatEventStart } from '../../../utils/eventTimes';
 import { CapacityBar } from './CapacityBar';
-
-const THUMBNAIL_SIZE = 72;
+import { EventIdentity } from './EventIdentity';
 
 export function NextEventCard({ event, now }: { event: YogaEvent; now: Date }): ReactElement {
   const navigation = useStackNavigation();
+  const shareLink = useShareLink();
   const params = { eventId: event.id };
   return (
     <Card>
@@ -31,29 +21,27 @@ export function NextEventCard({ event, now }: { event: YogaEvent; now: Date }): 
         </Text>
       </Row>
       <Touchable feedback="row" onPress={() => navigation.navigate('ManageEvent', params)}>
-        <Row gap="md">
-          <EventThumbnail event={event} size={THUMBNAIL_SIZE} />
-          <Stack fill gap="xxs">
-            <Text variant="heading" numberOfLines={2}>
-              {event.title}
-            </Text>
-            <FactRow icon="clock-outline" text={formatEventStart(event, now)} />
-            <FactRow
-              icon={getEventLocationIcon(event)}
-              text={formatEventLocation(event)}
-              numberOfLines={1}
-            />
-          </Stack>
-        </Row>
+        <EventIdentity event={event} now={now} />
       </Touchable>
       <CapacityBar event={event} />
-      <Button
-        label="Check people in"
-        icon="clipboard-check-outline"
-        variant="secondary"
-        compact
-        onPress={() => navigation.navigate('Registrations', params)}
-      />
+      {event.bookedCount > 0 && (
+        <Button
+          label="Check people in"
+          icon="clipboard-check-outline"
+          variant="secondary"
+          compact
+          onPress={() => navigation.navigate('Registrations', params)}
+        />
+      )}
+      {event.bookedCount === 0 && !hasEventStarted(event, now) && (
+        <Button
+          label="Invite students"
+          icon="account-plus-outline"
+          variant="secondary"
+          compact
+          onPress={() => shareLink({ collection: 'events', id: event.id, title: event.title })}
+        />
+      )}
     </Card>
   );
 }

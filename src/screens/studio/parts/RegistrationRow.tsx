@@ -5,51 +5,41 @@ import {
   type Registration,
 } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card, Icon, Row, StatusPill, Text, Touchable } from '../../../components/common';
+import { Icon, Text, Touchable } from '../../../components/common';
 import { RefundActions } from '../../../components/payments/RefundActions';
 import { RefundNotice } from '../../../components/payments/RefundNotice';
 import { PersonRow } from '../../../components/teachers/PersonRow';
-import { spacing, type Tone } from '../../../theme';
+import type { ColorName } from '../../../theme';
 
-const STATUS_TONES: Record<Registration['status'], Tone> = {
-  confirmed: 'brand',
-  pending_payment: 'caution',
-  cancelled: 'neutral',
-  refunded: 'neutral',
-  failed: 'neutral',
-};
-
-interface RegistrationCardProps {
+interface RegistrationRowProps {
   registration: Registration;
   disabled: boolean;
   onToggle: (registration: Registration) => void;
 }
 
+function getStatusColor({ status, checkedIn }: Registration): ColorName {
+  if (checkedIn) return 'brand';
+  return status === 'pending_payment' ? 'caution' : 'inkMuted';
+}
+
 function RegistrationStatus({ registration }: { registration: Registration }): ReactElement {
-  const { status, checkedIn, amountMinor, currency } = registration;
+  const { checkedIn, amountMinor, currency } = registration;
   return (
-    <Row wrap style={styles.status}>
-      <StatusPill
-        label={checkedIn ? 'Checked in' : formatRegistrationStatus(registration)}
-        tone={STATUS_TONES[status]}
-        solid={checkedIn}
-      />
-      {amountMinor > 0 && (
-        <Text variant="detail" color="inkMuted">
-          {formatMoney(amountMinor, currency)}
-        </Text>
-      )}
-    </Row>
+    <Text variant="detail" color="inkMuted">
+      <Text variant="detailMedium" color={getStatusColor(registration)}>
+        {checkedIn ? 'Checked in' : formatRegistrationStatus(registration)}
+      </Text>
+      {amountMinor > 0 && ` · ${formatMoney(amountMinor, currency)}`}
+    </Text>
   );
 }
 
 /** The whole row of a confirmed booking is its check-in box. */
-export function RegistrationCard({
+export function RegistrationRow({
   registration,
   disabled,
   onToggle,
-}: RegistrationCardProps): ReactElement {
+}: RegistrationRowProps): ReactElement {
   const { status, checkedIn, refund, student } = registration;
   const name = formatRegistrationName(registration);
   const person = {
@@ -65,7 +55,7 @@ export function RegistrationCard({
     />
   );
   return (
-    <Card padding="md">
+    <>
       {status === 'confirmed' ? (
         <Touchable
           feedback="row"
@@ -86,8 +76,6 @@ export function RegistrationCard({
           <RefundActions key={refund.id} refund={refund} studentName={name} />
         </>
       )}
-    </Card>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ status: { marginTop: spacing.xxs } });
