@@ -6,9 +6,8 @@ import { useAppServices } from './useAppServices';
 export const SessionStateContext = createContext<SessionState | null>(null);
 
 interface Session extends Pick<SessionManager, 'signIn' | 'setUser' | 'signOut'> {
-  /** Null, like `token`, while nobody is signed in. */
+  /** Null while nobody is signed in. */
   user: User | null;
-  token: string | null;
 }
 
 export function useSessionState(): SessionState {
@@ -20,8 +19,7 @@ export function useSessionState(): SessionState {
 export function useSession(): Session {
   const { signIn, setUser, signOut } = useAppServices().sessionManager;
   const state = useSessionState();
-  const grant = state.status === 'signedIn' ? state : null;
-  return { user: grant?.user ?? null, token: grant?.token ?? null, signIn, setUser, signOut };
+  return { user: state.status === 'signedIn' ? state.user : null, signIn, setUser, signOut };
 }
 
 /** For components that are mounted only while a user is signed in. */

@@ -7,7 +7,7 @@ interface EventWriterOptions {
   idempotencyKey: string;
 }
 
-export type EventWriter = (input: EventInput, scope: SeriesScope) => Promise<YogaEvent>;
+type EventWriter = (input: EventInput, scope: SeriesScope) => Promise<YogaEvent>;
 
 /**
  * Returns a function that stores `input` in one event, however often it is called. A call whose

@@ -19,7 +19,7 @@ interface RealtimeSocketOptions {
   onUnauthenticated: () => void;
 }
 
-export interface RealtimeSocket {
+interface RealtimeSocket {
   /** Drops `frame` unless the socket is ready. Send state again after each `ready` frame. */
   sendFrame(frame: ClientFrame): void;
   /** Connects at once if a reconnection is scheduled. */

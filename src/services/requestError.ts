@@ -1,7 +1,7 @@
 import type { ErrorBody, ErrorCode, ErrorDetails } from '@unfurl/contract';
 
 /** `http` is an error response from the server. With the other kinds, the server did not respond. */
-export type RequestErrorKind = 'http' | 'network' | 'timeout';
+type RequestErrorKind = 'http' | 'network' | 'timeout';
 
 const DEFAULT_MESSAGES: Record<RequestErrorKind, string> = {
   http: 'Something went wrong. Please try again.',

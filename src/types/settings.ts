@@ -1,4 +1,4 @@
-export interface MapTiles {
+interface MapTiles {
   /** Contains `{z}`, `{x}` and `{y}`. */
   urlTemplate: string;
   attribution: string;

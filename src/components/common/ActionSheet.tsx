@@ -7,9 +7,7 @@ import { Sheet } from './Sheet';
 export interface MenuAction {
   icon: IconName;
   label: string;
-  description?: string;
   destructive?: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 

@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-nati
 import { createThemedStyles, spacing, type SpacingName } from '../../theme';
 import { Touchable } from './Touchable';
 
-interface CardProps extends Pick<ViewProps, 'aria-label' | 'testID'> {
+interface CardProps extends Pick<ViewProps, 'aria-label'> {
   variant?: 'elevated' | 'outlined' | 'tinted';
   padding?: SpacingName;
   gap?: SpacingName;

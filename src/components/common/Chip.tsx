@@ -13,7 +13,6 @@ interface ChipProps {
   role?: 'button' | 'checkbox' | 'radio';
   icon?: IconName;
   trailingIcon?: IconName;
-  disabled?: boolean;
   'aria-label'?: string;
 }
 
@@ -28,8 +27,7 @@ export function Chip({
   const styles = useStyles();
   const isCheckable = role !== 'button';
   const leadingIcon = isCheckable && selected ? 'check' : icon;
-  const unselectedColor = touchableProps.disabled ? 'inkMuted' : 'ink';
-  const color: ColorName = selected ? 'onFill' : unselectedColor;
+  const color: ColorName = selected ? 'onFill' : 'ink';
   return (
     <Touchable
       {...touchableProps}
@@ -37,13 +35,7 @@ export function Chip({
       aria-checked={isCheckable ? selected : undefined}
       style={styles.target}
     >
-      <View
-        style={[
-          styles.chip,
-          touchableProps.disabled && styles.disabled,
-          selected && styles.selected,
-        ]}
-      >
+      <View style={[styles.chip, selected && styles.selected]}>
         {leadingIcon && <Icon name={leadingIcon} size="fact" color={color} />}
         <Text variant="detailMedium" color={color} numberOfLines={1}>
           {label}
@@ -68,6 +60,5 @@ const useStyles = createThemedStyles(({ palette, radii, sizes, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: palette.surface,
   },
-  disabled: { backgroundColor: palette.surfaceAlt },
   selected: { borderColor: palette.brand, backgroundColor: palette.brand },
 }));

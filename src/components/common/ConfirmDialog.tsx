@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { createThemedStyles, type IconName } from '../../theme';
 import { Banner } from './Banner';
@@ -19,12 +19,10 @@ interface ConfirmDialogProps {
   destructive?: boolean;
   /** Shows a spinner on the confirm button and blocks dismissal. */
   busy?: boolean;
-  confirmDisabled?: boolean;
   /** Why the last attempt failed. A toast would appear behind the dialog. */
   error?: string | null;
   onConfirm: () => void;
   onCancel: () => void;
-  children?: ReactNode;
 }
 
 export function ConfirmDialog({
@@ -36,11 +34,9 @@ export function ConfirmDialog({
   cancelLabel = 'Not now',
   destructive,
   busy,
-  confirmDisabled,
   error,
   onConfirm,
   onCancel,
-  children,
 }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
 
@@ -64,7 +60,6 @@ export function ConfirmDialog({
             </Text>
             {message ? <Text color="inkMuted">{message}</Text> : null}
           </Stack>
-          {children}
         </ScrollView>
         <Stack gap="sm" style={styles.buttons}>
           {error ? <Banner tone="danger" message={error} /> : null}
@@ -72,7 +67,7 @@ export function ConfirmDialog({
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
             busy={busy}
-            disabled={confirmDisabled}
+
             onPress={onConfirm}
           />
           <Button label={cancelLabel} variant="outline" disabled={busy} onPress={onCancel} />

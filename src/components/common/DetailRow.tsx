@@ -6,21 +6,15 @@ import { Text } from './Text';
 interface DetailRowProps {
   label: string;
   value: string;
-  /** For the total of a summary. */
-  strong?: boolean;
 }
 
-export function DetailRow({ label, value, strong }: DetailRowProps): ReactElement {
+export function DetailRow({ label, value }: DetailRowProps): ReactElement {
   return (
     <Row accessible gap="lg" align="flex-start">
-      <Text
-        variant={strong ? 'bodyStrong' : 'detail'}
-        color={strong ? 'ink' : 'inkMuted'}
-        style={styles.label}
-      >
+      <Text variant="detail" color="inkMuted" style={styles.label}>
         {label}
       </Text>
-      <Text variant={strong ? 'bodyStrong' : 'detailMedium'} align="right" style={styles.value}>
+      <Text variant="detailMedium" align="right" style={styles.value}>
         {value}
       </Text>
     </Row>

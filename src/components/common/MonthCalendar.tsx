@@ -24,8 +24,6 @@ interface MonthCalendarProps {
   maxDate?: string;
   /** The days that get a dot, and what the dot means to a screen reader. */
   marks?: { dates: ReadonlySet<string>; label: string };
-  /** Receives the first day of the month that the user moved to. */
-  onMonthChange?: (monthStart: string) => void;
 }
 
 export function MonthCalendar({
@@ -35,15 +33,9 @@ export function MonthCalendar({
   minDate,
   maxDate,
   marks,
-  onMonthChange,
 }: MonthCalendarProps): ReactElement {
   const [monthStart, setMonthStart] = useState(getMonthStart(selection?.start ?? today));
   const nextMonthStart = addCalendarMonths(monthStart, 1);
-
-  function showMonth(start: string): void {
-    setMonthStart(start);
-    onMonthChange?.(start);
-  }
 
   function renderDay(date: string): ReactElement {
     if (getMonthStart(date) !== monthStart) return <View key={date} style={styles.column} />;
@@ -67,7 +59,7 @@ export function MonthCalendar({
           icon="chevron-left"
           label="Previous month"
           disabled={!!minDate && monthStart <= minDate}
-          onPress={() => showMonth(addCalendarMonths(monthStart, -1))}
+          onPress={() => setMonthStart(addCalendarMonths(monthStart, -1))}
         />
         <Text role="heading" aria-live="polite" variant="bodyStrong">
           {formatCalendarDate(monthStart, 'MMMM yyyy')}
@@ -76,7 +68,7 @@ export function MonthCalendar({
           icon="chevron-right"
           label="Next month"
           disabled={!!maxDate && nextMonthStart > maxDate}
-          onPress={() => showMonth(nextMonthStart)}
+          onPress={() => setMonthStart(nextMonthStart)}
         />
       </Row>
       <Row aria-hidden gap="none">

@@ -19,8 +19,6 @@ interface PageProps {
   footer?: ReactNode;
   /** False gives a fixed body with no padding, for a list or a map. */
   scroll?: boolean;
-  /** False removes the padding of a scrolling body, for a full-width cover. */
-  padded?: boolean;
   /** The gap between the children of a scrolling body. */
   gap?: SpacingName;
   scrollRef?: RefObject<ScrollView | null>;
@@ -33,7 +31,6 @@ export function Page({
   header,
   footer,
   scroll = true,
-  padded = true,
   gap = 'xl',
   scrollRef,
   refreshControl,
@@ -61,7 +58,6 @@ export function Page({
           refreshControl={refreshControl}
           contentContainerStyle={[
             styles.content,
-            padded && styles.padded,
             { gap: spacing[gap], paddingBottom: spacing.xl + bodyInset },
           ]}
         >
@@ -77,7 +73,6 @@ export function Page({
 
 const useStyles = createThemedStyles(({ palette }) => ({
   page: { flex: 1, backgroundColor: palette.canvas },
-  content: { flexGrow: 1 },
-  padded: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
   fixedBody: { flex: 1 },
 }));

@@ -1,23 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, useTheme, type Tone } from '../../theme';
+import { createThemedStyles } from '../../theme';
 
 interface ProgressBarProps {
   /** The accessible name. */
   label: string;
   value: number;
   max?: number;
-  tone?: Tone;
 }
 
-export function ProgressBar({
-  label,
-  value,
-  max = 1,
-  tone = 'brand',
-}: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, value, max = 1 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const { tones } = useTheme();
   // Native accessibility values must be integers.
   const percent = Math.round(Math.min(value / max, 1) * 100);
   return (
@@ -30,12 +23,12 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: tones[tone].solid }]} />
+      <View style={[styles.bar, { width: `${percent}%` }]} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ palette, radii, spacing }) => ({
   track: { alignSelf: 'stretch', borderRadius: radii.pill, backgroundColor: palette.hairline },
-  bar: { height: spacing.sm, borderRadius: radii.pill },
+  bar: { height: spacing.sm, borderRadius: radii.pill, backgroundColor: palette.brand },
 }));

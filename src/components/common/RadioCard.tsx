@@ -11,7 +11,6 @@ interface RadioCardProps {
   description?: string;
   icon?: IconName;
   selected: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -20,7 +19,6 @@ export function RadioCard({
   description,
   icon,
   selected,
-  disabled,
   onPress,
 }: RadioCardProps): ReactElement {
   const styles = useStyles();
@@ -29,17 +27,13 @@ export function RadioCard({
       feedback="card"
       role="radio"
       aria-checked={selected}
-      disabled={disabled}
+
       onPress={onPress}
-      style={[styles.card, disabled && styles.disabled, selected && styles.selected]}
+      style={[styles.card, selected && styles.selected]}
     >
-      {icon && (
-        <IconDisc icon={icon} size={40} tone={disabled ? 'neutral' : 'brand'} solid={selected} />
-      )}
+      {icon && <IconDisc icon={icon} size={40} solid={selected} />}
       <Stack fill gap="xxs">
-        <Text variant="bodyStrong" color={disabled ? 'inkMuted' : 'ink'}>
-          {label}
-        </Text>
+        <Text variant="bodyStrong">{label}</Text>
         {description ? (
           <Text variant="detail" color="inkMuted">
             {description}
@@ -66,6 +60,5 @@ const useStyles = createThemedStyles(({ palette, radii, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: palette.surface,
   },
-  disabled: { backgroundColor: palette.surfaceAlt },
   selected: { borderColor: palette.brand, backgroundColor: palette.brandWash },
 }));

@@ -19,7 +19,6 @@ interface EmptyViewProps {
 
 interface ErrorViewProps {
   message: string;
-  title?: string;
   onRetry: () => void;
   retrying?: boolean;
 }
@@ -53,7 +52,7 @@ export function EmptyView({
 
 export function ErrorView({
   message,
-  title = 'That didn’t load',
+
   onRetry,
   retrying,
 }: ErrorViewProps): ReactElement {
@@ -61,7 +60,7 @@ export function ErrorView({
     <EmptyView
       icon="cloud-alert-outline"
       tone="danger"
-      title={title}
+      title="That didn’t load"
       message={message}
       action={{ label: 'Try again', onPress: onRetry, busy: retrying }}
     />

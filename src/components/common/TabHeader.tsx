@@ -6,8 +6,7 @@ import { Text } from './Text';
 
 interface TabHeaderProps {
   title: string;
-  /** A string becomes the muted line. An element, such as a button, is rendered as it is. */
-  subtitle?: ReactNode;
+  subtitle?: string;
   actions?: ReactNode;
   /** Controls below the title, such as a search field or segments. */
   children?: ReactNode;
@@ -21,13 +20,11 @@ export function TabHeader({ title, subtitle, actions, children }: TabHeaderProps
           <Text role="heading" variant="headline" numberOfLines={1}>
             {title}
           </Text>
-          {typeof subtitle === 'string' ? (
+          {subtitle ? (
             <Text color="inkMuted" numberOfLines={2}>
               {subtitle}
             </Text>
-          ) : (
-            subtitle
-          )}
+          ) : null}
         </Stack>
         {actions}
       </Row>

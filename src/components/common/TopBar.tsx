@@ -13,27 +13,17 @@ const LEADING_BUTTONS = {
 interface TopBarProps {
   title?: string;
   subtitle?: string;
-  leading?: keyof typeof LEADING_BUTTONS | 'none';
-  /** Defaults to the navigator's `goBack`. */
-  onBack?: () => void;
+  leading?: keyof typeof LEADING_BUTTONS;
   actions?: ReactNode;
 }
 
-export function TopBar({
-  title,
-  subtitle,
-  leading = 'back',
-  onBack,
-  actions,
-}: TopBarProps): ReactElement {
+export function TopBar({ title, subtitle, leading = 'back', actions }: TopBarProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
-        {leading !== 'none' && (
-          <IconButton {...LEADING_BUTTONS[leading]} onPress={onBack ?? navigation.goBack} />
-        )}
+        <IconButton {...LEADING_BUTTONS[leading]} onPress={navigation.goBack} />
       </View>
       <View style={styles.titles}>
         {title ? (

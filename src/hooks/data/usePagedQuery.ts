@@ -18,7 +18,6 @@ interface PageRequest {
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (request: PageRequest) => Promise<PagedList<Item>>;
-  enabled?: boolean;
   /** Keeps the items of the previous `queryKey` until the first page of the new one arrives. */
   keepPreviousItems?: boolean;
 }
@@ -31,7 +30,7 @@ function flattenPages<Item>(data: InfiniteData<PagedList<Item>>): Item[] {
 }
 
 export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQueryResult<Item> {
-  const { queryKey, fetchPage, enabled = true, keepPreviousItems = false } = options;
+  const { queryKey, fetchPage, keepPreviousItems = false } = options;
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({
     queryKey,
@@ -40,7 +39,6 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuer
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
     placeholderData: keepPreviousItems ? keepPreviousData : undefined,
-    enabled,
   });
 
   return {
