@@ -93,7 +93,7 @@ export function createSolidImage(width: number, height: number) {
 
 export function buildPhotoForm(bytes: Buffer) {
   const form = new FormData();
-  form.set('photo', new Blob([bytes]), 'photo.jpg');
+  form.set('photo', new Blob([new Uint8Array(bytes)]), 'photo.jpg');
   return form;
 }
 

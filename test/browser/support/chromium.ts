@@ -11,7 +11,8 @@ const EXECUTABLE_NAMES = [
 
 export function findChromium() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const executablePath = process.env.PATH.split(path.delimiter)
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
     .flatMap(directory => EXECUTABLE_NAMES.map(name => path.join(directory, name)))
     .find(candidate => existsSync(candidate));
   if (!executablePath) {
