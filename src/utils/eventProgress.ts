@@ -1,15 +1,15 @@
 import type { YogaEvent } from '@unfurl/contract';
 import { countDaysBetween, toCalendarDate } from './calendarDates';
 import { hasEventEnded, hasEventStarted } from './eventActions';
-import { countEventDays, getEventDate } from './eventTimes';
+import { countEventDays, getEventDate, isShownInDeviceTime } from './eventTimes';
 import { formatTimeUntil, getWallDate } from './times';
 
 /**
- * Returns the date at `now` on the clock that `event` is shown in. The venue's UTC offset is the
- * one at the start, so after a clock change the date turns an hour early or late.
+ * Returns the date at `now` on the clock that `event` is shown in. A phone at the venue follows its
+ * clock changes. A phone elsewhere knows only the venue's UTC offset at the start.
  */
 function getCurrentEventDate(event: YogaEvent, now: Date): string {
-  if (event.mode === 'online') return toCalendarDate(now);
+  if (isShownInDeviceTime(event)) return toCalendarDate(now);
   const offsetMs = Date.parse(`${event.startLocal}:00Z`) - Date.parse(event.startAt);
   return getWallDate(new Date(now.getTime() + offsetMs).toISOString());
 }

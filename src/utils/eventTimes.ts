@@ -24,6 +24,14 @@ function getEndWallTime(event: TimedEvent): string {
   return event.mode === 'online' ? toWallTime(event.endAt) : event.endLocal;
 }
 
+/** False when the start or the end of `event` is shown in a venue's time that is not the phone's. */
+export function isShownInDeviceTime(event: TimedEvent): boolean {
+  return (
+    getStartWallTime(event) === toWallTime(event.startAt) &&
+    getEndWallTime(event) === toWallTime(event.endAt)
+  );
+}
+
 /** Returns the calendar date that `event` is grouped under. */
 export function getEventDate(event: TimedEvent): string {
   return getWallDate(getStartWallTime(event));

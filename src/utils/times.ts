@@ -10,10 +10,16 @@ const MAX_RELATIVE_PAST_DAYS = 6;
 
 // A formatter keeps the zone it was created in, and the phone's zone can change while the app runs.
 const clockFormattersByOffset = new Map<number, Intl.DateTimeFormat>();
+let cachedZone: { offset: number; name: string } | undefined;
 
 /** Returns the phone's IANA time zone, which can change while the app runs. */
 export function getDeviceTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const offset = new Date().getTimezoneOffset();
+  // Creating a formatter is a slow native call on Hermes.
+  if (cachedZone?.offset !== offset) {
+    cachedZone = { offset, name: Intl.DateTimeFormat().resolvedOptions().timeZone };
+  }
+  return cachedZone.name;
 }
 
 /** Returns the wall time of `instant` in the phone's time zone. */
@@ -84,12 +90,14 @@ export function formatTimeAgo(instant: Date | string, now: Date): string {
   return differenceInMinutes(now, past) < 1 ? 'Just now' : `${formatInterval(past, now)} ago`;
 }
 
-/** "now", "in 25 min", "in 1 h 55 min", "in 6 h" or "in 3 days". */
+/** "now", "in 25 min", "in 1 h 55 min", "in 30 h" or "in 3 days". */
 export function formatTimeUntil(instant: Date | string, now: Date): string {
   const minuteCount = differenceInMinutes(instant, now);
   if (minuteCount < 1) return 'now';
-  const isSoon = minuteCount < 3 * minutesInHour;
-  return `in ${isSoon ? formatHoursAndMinutes(minuteCount) : formatInterval(now, new Date(instant))}`;
+  if (minuteCount < 3 * minutesInHour) return `in ${formatHoursAndMinutes(minuteCount)}`;
+  // A count of the phone's days could contradict "Tomorrow" at a venue in another time zone.
+  if (minuteCount < 2 * minutesInDay) return `in ${Math.floor(minuteCount / minutesInHour)} h`;
+  return `in ${formatInterval(now, new Date(instant))}`;
 }
 
 /** The minutes and seconds until `deadline`, such as "14:05". It stops at "0:00". */

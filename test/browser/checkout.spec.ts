@@ -71,7 +71,9 @@ test('the cancellation terms change at the deadline', async ({ server, openApp }
   const startAt = server.clock.getTimeAfter({ hours: 25 });
   const { student, event } = await createPaidScenario(server, { startAt });
   const page = await openCheckout(openApp, student, event);
-  await expect(page.getByText('Cancel before 11:00 today for a full refund.')).toBeVisible();
+  await expect(
+    page.getByText('You can cancel before 11:00 today for a full refund.'),
+  ).toBeVisible();
 
   server.clock.advanceBy({ minutes: 61 });
   await page.clock.fastForward('01:01:00');

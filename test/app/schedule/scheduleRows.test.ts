@@ -65,6 +65,19 @@ test('the day number of a retreat follows the venue, not the phone', () => {
   expect(formatEventProgress(retreat, NOW)).toBe('Day 3 of 7');
 });
 
+test('the day number of a retreat turns at midnight after a clock change', () => {
+  vi.stubEnv('TZ', 'Europe/Berlin');
+  const springRetreat = {
+    ...retreat,
+    startAt: '2027-03-26T15:00:00Z',
+    startLocal: '2027-03-26T16:00',
+    endAt: '2027-04-01T09:00:00Z',
+    endLocal: '2027-04-01T11:00',
+  };
+
+  expect(formatEventProgress(springRetreat, new Date('2027-03-29T00:00+02:00'))).toBe('Day 4 of 7');
+});
+
 test('past events are grouped by month', () => {
   const events = [-5, -24, -48].map(startHours =>
     buildEvent({ id: String(startHours), startHours }),

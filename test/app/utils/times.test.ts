@@ -54,6 +54,7 @@ test.each([
   ['2027-03-16T12:55Z', 'in 1 h 55 min'],
   ['2027-03-16T13:00Z', 'in 2 h'],
   ['2027-03-16T17:20Z', 'in 6 h'],
+  ['2027-03-18T02:30Z', 'in 39 h'],
   ['2027-03-19T06:00Z', 'in 3 days'],
 ])('a start at %s reads "%s"', (instant, expected) => {
   expect(formatTimeUntil(instant, now)).toBe(expected);

@@ -75,7 +75,7 @@ test.describe('a hold on the last seat', () => {
     const { student, event } = await createPaidScenario(server, { capacity: 1 });
     await reserveSeat(student, event);
     const page = await openEvent(student, event);
-    await expect(page.getByText(/Held for 1\d:\d\d/)).toBeVisible();
+    await expect(page.getByText(/1\d:\d\d left to pay/)).toBeVisible();
   });
 
   test('leads back to the payment page', async ({ page }) => {

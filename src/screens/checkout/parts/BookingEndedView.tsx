@@ -53,7 +53,7 @@ const WORDING_BY_REASON: Record<BookingEndReason, EndWording> = {
   event_cancelled: {
     ...BOOKING_CANCELLED_WORDING,
     title: 'Cancelled by the teacher',
-    message: 'This event is no longer taking place.',
+    message: 'This event will not take place.',
   },
   student_cancelled: BOOKING_CANCELLED_WORDING,
   provider_refunded: BOOKING_CANCELLED_WORDING,

@@ -1,8 +1,8 @@
-import { getCancellationDeadline, HOLD_MINUTES, type YogaEvent } from '@unfurl/contract';
+import { HOLD_MINUTES, type YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { Card } from '../../../components/common';
-import { CancellationNote } from './CancellationNote';
-import { NoteRow } from './NoteRow';
+import { CancellationNote } from '../../../components/events/CancellationNote';
+import { NoteRow } from '../../../components/events/NoteRow';
 
 interface BookingTermsProps {
   event: YogaEvent;
@@ -14,11 +14,7 @@ export function BookingTerms({ event, now }: BookingTermsProps): ReactElement {
   const isOnline = event.mode === 'online';
   return (
     <Card variant="outlined" gap="lg">
-      <CancellationNote
-        deadline={getCancellationDeadline(event.startAt)}
-        isPaid={isPaid}
-        now={now}
-      />
+      <CancellationNote event={event} now={now} />
       {isPaid && (
         <NoteRow
           icon="shield-lock-outline"

@@ -1,10 +1,10 @@
 import type { Booking, YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { Card } from '../../../components/common';
+import { CancellationNote } from '../../../components/events/CancellationNote';
+import { NoteRow } from '../../../components/events/NoteRow';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { formatEventLocation } from '../../../utils/eventLabels';
-import { CancellationNote } from './CancellationNote';
-import { NoteRow } from './NoteRow';
 
 interface NextStepsProps {
   event: YogaEvent;
@@ -35,7 +35,7 @@ export function NextSteps({ event, booking, now }: NextStepsProps): ReactElement
         title={isPaid ? 'Your receipt' : 'Your confirmation'}
         message={`It’s on its way to ${email}.`}
       />
-      <CancellationNote deadline={new Date(booking.cancellableUntil)} isPaid={isPaid} now={now} />
+      <CancellationNote event={event} now={now} deadline={new Date(booking.cancellableUntil)} />
     </Card>
   );
 }

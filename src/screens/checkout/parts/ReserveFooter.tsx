@@ -4,6 +4,7 @@ import { Banner, Button } from '../../../components/common';
 import { useReserveSeat } from '../../../hooks/data/useReserveSeat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { getErrorMessage } from '../../../services/requestError';
+import { hasEventStarted } from '../../../utils/eventActions';
 
 interface ReserveFooterProps {
   event: YogaEvent;
@@ -13,7 +14,7 @@ interface ReserveFooterProps {
 /** Returns null while the event can be booked. */
 function getClosedLabel(event: YogaEvent, now: Date): string | null {
   if (event.status === 'cancelled') return 'Cancelled';
-  if (new Date(event.startAt) <= now) return 'Booking closed';
+  if (hasEventStarted(event, now)) return 'Started';
   return event.placesLeft > 0 ? null : 'Full';
 }
 

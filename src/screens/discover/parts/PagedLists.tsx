@@ -7,8 +7,8 @@ import { FollowButton } from '../../../components/teachers/FollowButton';
 import { TeacherCard, TeacherCardSkeleton } from '../../../components/teachers/TeacherCard';
 import { useOptimisticTeacher } from '../../../hooks/data/useFollows';
 import type { PagedQueryResult } from '../../../hooks/data/usePagedQuery';
+import { useDetailNavigation } from '../../../hooks/useDetailNavigation';
 import { useNow } from '../../../hooks/useNow';
-import { useResultNavigation } from './useResultNavigation';
 
 interface ListProps<Item> {
   query: PagedQueryResult<Item>;
@@ -41,7 +41,7 @@ export function PagedEventList({
   ...listProps
 }: EventListProps): ReactElement {
   const now = useNow();
-  const { openEvent } = useResultNavigation();
+  const { openEvent } = useDetailNavigation();
   const listRef = useScrollReset<YogaEvent>(scrollResetKey);
   return (
     <PagedListView
@@ -63,7 +63,7 @@ const TeacherListItem = memo(function TeacherListItem({
 }: {
   teacher: Teacher;
 }): ReactElement {
-  const { openTeacher } = useResultNavigation();
+  const { openTeacher } = useDetailNavigation();
   const optimisticTeacher = useOptimisticTeacher(teacher);
   return (
     <TeacherCard

@@ -26,7 +26,7 @@ export function ActionBar(props: EventPartProps): ReactElement {
 
   return (
     <>
-      <Row gap="lg">
+      <Row gap="lg" justify="space-between">
         <View style={styles.summary}>
           {state === 'cancellable' ? (
             renderCancelButton('Cancel booking')
@@ -34,9 +34,17 @@ export function ActionBar(props: EventPartProps): ReactElement {
             <PriceLabel {...props} />
           )}
         </View>
-        <MainActionButton {...props} />
+        {state === 'held' ? (
+          renderCancelButton('Release my place')
+        ) : (
+          <MainActionButton {...props} />
+        )}
       </Row>
-      {state === 'held' && renderCancelButton('Release my place')}
+      {state === 'held' && (
+        <Row>
+          <MainActionButton {...props} />
+        </Row>
+      )}
       {event.myBooking && (
         <CancelReservationDialog
           booking={event.myBooking}

@@ -1,13 +1,21 @@
-import { formatMoney, type Booking, type YogaEvent } from '@unfurl/contract';
+import {
+  CANCELLATION_NOTICE_HOURS,
+  formatMoney,
+  isCancellable,
+  type Booking,
+  type YogaEvent,
+} from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Row, Text } from '../../../components/common';
 import { AddToCalendarButton } from '../../../components/events/AddToCalendarButton';
 import { AttendButton } from '../../../components/events/AttendButton';
+import { formatCancellationWindow } from '../../../utils/cancellationTerms';
 import { formatEventProgress } from '../../../utils/eventProgress';
 import { joinParts } from '../../../utils/text';
-import { formatCancellationTerms } from './cancellationTerms';
 import { EventFact } from './EventFact';
+
+const DEADLINE_PASSED_MESSAGE = `This booking can no longer be cancelled. Cancelling closes ${CANCELLATION_NOTICE_HOURS} hours before the start.`;
 
 interface BookingCardProps {
   event: YogaEvent;
@@ -29,7 +37,11 @@ export function BookingCard({ event, booking, now }: BookingCardProps): ReactEle
           amountMinor > 0 && `${formatMoney(amountMinor, currency)} paid`,
         ])}
       />
-      <Text variant="detail">{formatCancellationTerms(booking, now)}</Text>
+      <Text variant="detail">
+        {isCancellable(booking, now)
+          ? formatCancellationWindow(event, booking.cancellableUntil, now)
+          : DEADLINE_PASSED_MESSAGE}
+      </Text>
       <Row wrap>
         <View style={styles.action}>
           <AttendButton event={event} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Section, Stack, Text } from '../../../components/common';
+import { Card, Section, Stack, Text } from '../../../components/common';
+import { CancellationNote } from '../../../components/events/CancellationNote';
 import { BookingCard } from './BookingCard';
-import { CancellationPolicy } from './CancellationPolicy';
 import { EventFacts } from './EventFacts';
 import { EventHeading } from './EventHeading';
 import { EventNotices } from './EventNotices';
@@ -35,7 +35,11 @@ export function EventContent(props: EventPartProps): ReactElement {
       {state !== 'cancelled' && (
         <VenueSection event={event} showsAttendButton={!booking && state !== 'ended'} />
       )}
-      {state === 'reserve' && <CancellationPolicy event={event} now={now} />}
+      {state === 'reserve' && (
+        <Card variant="outlined">
+          <CancellationNote event={event} now={now} />
+        </Card>
+      )}
     </>
   );
 }

@@ -18,10 +18,13 @@ import { EventFact } from './EventFact';
 import type { EventPartProps } from './eventPartProps';
 
 /** Avoids "Today" and "Yesterday", which mislead when the venue is in another time zone. */
-function formatFullDate(event: YogaEvent, now: Date): string {
-  return countEventDays(event) > 1
-    ? formatEventDay(event, now)
-    : formatDate(getEventDate(event), now, 'long');
+function formatDateFact(event: YogaEvent, now: Date): { title: string; detail: string } {
+  const timeRange = formatEventTimeRange(event);
+  if (countEventDays(event) > 1) return { title: formatEventDay(event, now), detail: timeRange };
+  return {
+    title: formatDate(getEventDate(event), now, 'long'),
+    detail: joinParts([timeRange, formatEventDuration(event)]),
+  };
 }
 
 function formatLocationDetail(event: YogaEvent): string | null {
@@ -34,11 +37,7 @@ export function EventFacts({ event, now }: Omit<EventPartProps, 'state'>): React
   const isOpen = event.status === 'published' && !hasEventStarted(event, now);
   return (
     <Card>
-      <EventFact
-        icon="calendar-outline"
-        title={formatFullDate(event, now)}
-        detail={joinParts([formatEventTimeRange(event), formatEventDuration(event)])}
-      />
+      <EventFact icon="calendar-outline" {...formatDateFact(event, now)} />
       <EventFact
         icon={getEventLocationIcon(event)}
         title={event.mode === 'online' ? 'Online' : (event.venueName ?? 'In person')}

@@ -10,7 +10,7 @@ function formatCaption({ event, state, now }: EventPartProps): string | null {
   if (state === 'manage') return formatBookedCount(event);
   if (state === 'booked') return 'Too late to cancel';
   if (state === 'held' && event.myBooking) {
-    return `Held for ${formatCountdown(event.myBooking.holdExpiresAt, now)}`;
+    return `${formatCountdown(event.myBooking.holdExpiresAt, now)} left to pay`;
   }
   return state === 'reserve' && event.priceMinor > 0 ? 'No booking fee' : null;
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { IconDisc, Stack, Text } from '../../../components/common';
 import { EventCard, EventCardSkeleton } from '../../../components/events/EventCard';
 import { MessageCard, MessageCardSkeleton } from '../../../components/messages/MessageCard';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useDetailNavigation } from '../../../hooks/useDetailNavigation';
 import { spacing } from '../../../theme';
 
 interface FeedCardProps {
@@ -18,22 +18,16 @@ function getSeriesLabel({ seriesId, type }: YogaEvent): string | undefined {
 }
 
 export const FeedCard = memo(function FeedCard({ item, now }: FeedCardProps): ReactElement {
-  const navigation = useStackNavigation();
+  const { openEvent, openMessage } = useDetailNavigation();
   if (item.kind === 'message') {
-    return (
-      <MessageCard
-        message={item.message}
-        now={now}
-        onPress={({ id }) => navigation.navigate('Message', { messageId: id })}
-      />
-    );
+    return <MessageCard message={item.message} now={now} onPress={openMessage} />;
   }
   return (
     <EventCard
       event={item.event}
       now={now}
       coverLabel={getSeriesLabel(item.event)}
-      onPress={({ id }) => navigation.navigate('Event', { eventId: id })}
+      onPress={openEvent}
     />
   );
 });

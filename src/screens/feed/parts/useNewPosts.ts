@@ -1,11 +1,14 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { FeedItem } from '@unfurl/contract';
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { showErrorToast } from '../../../components/data';
 import type { Feed } from '../../../hooks/data/useFeed';
 import { getFeedItemKey } from '../../../utils/feedItems';
 
 const TOP_THRESHOLD = 24;
+
+// A constant, because iOS can shift the offset when this prop is toggled on a mounted list.
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: TOP_THRESHOLD };
 
 interface NewPosts {
   hasNewPosts: boolean;
@@ -25,6 +28,9 @@ export function useNewPosts({ query, hasUnfetchedPosts, reloadFirstPage }: Feed)
   if (isAtTop && seenFirstKey !== itemKeys[0]) setSeenFirstKey(itemKeys[0]);
   const hasPostsAbove = seenFirstKey !== undefined && itemKeys.indexOf(seenFirstKey) > 0;
 
+  // `seenFirstKey` changes only at the top, where anchoring would leave a new post out of view.
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [seenFirstKey]);
+
   function showNewPosts(): void {
     setIsAtTop(true);
     listRef.current?.scrollToTop({ animated: false });
@@ -37,7 +43,7 @@ export function useNewPosts({ query, hasUnfetchedPosts, reloadFirstPage }: Feed)
     listProps: {
       listRef,
       onScroll: event => setIsAtTop(event.nativeEvent.contentOffset.y <= TOP_THRESHOLD),
-      maintainVisibleContentPosition: { disabled: isAtTop },
+      maintainVisibleContentPosition: SCROLL_ANCHORING,
     },
   };
 }

@@ -3,12 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { Button } from '../../../components/common';
 import { EventRow } from '../../../components/events/EventRow';
 import { StyleTag } from '../../../components/styles/StyleTag';
+import { useDetailNavigation } from '../../../hooks/useDetailNavigation';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { formatTeacherName } from '../../../utils/names';
 import { getAttendance } from '../../../utils/scheduleEvents';
 import { AttendanceBadge } from './AttendanceBadge';
 import { AttendanceNote } from './AttendanceNote';
-import { useOpenEvent } from './useOpenEvent';
 
 interface PastItemProps {
   event: YogaEvent;
@@ -17,7 +17,7 @@ interface PastItemProps {
 
 export const PastItem = memo(function PastItem({ event, now }: PastItemProps): ReactElement {
   const navigation = useStackNavigation();
-  const openEvent = useOpenEvent();
+  const { openEvent } = useDetailNavigation();
   const teacher = getAttendance(event, now) === 'booked' ? event.teacher : null;
 
   return (

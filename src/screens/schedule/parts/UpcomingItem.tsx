@@ -4,6 +4,7 @@ import { FactRow, StatusPill, Text } from '../../../components/common';
 import { AttendButton } from '../../../components/events/AttendButton';
 import { EventCard } from '../../../components/events/EventCard';
 import { EventRow } from '../../../components/events/EventRow';
+import { useDetailNavigation } from '../../../hooks/useDetailNavigation';
 import { toCalendarDate } from '../../../utils/calendarDates';
 import { hasEventStarted } from '../../../utils/eventActions';
 import { formatEventLocation } from '../../../utils/eventLabels';
@@ -14,7 +15,6 @@ import type { ScheduleEventRow } from '../../../utils/scheduleRows';
 import { AttendanceBadge } from './AttendanceBadge';
 import { AttendanceNote } from './AttendanceNote';
 import { ContinuePaymentButton } from './ContinuePaymentButton';
-import { useOpenEvent } from './useOpenEvent';
 
 const NEXT_UP_COVER_HEIGHT = 96;
 
@@ -34,13 +34,13 @@ function formatTimeLabel({ event, date, now }: UpcomingItemProps): string {
 
 export const UpcomingItem = memo(function UpcomingItem(props: UpcomingItemProps): ReactElement {
   const { kind, event, overlap, now } = props;
-  const openEvent = useOpenEvent();
+  const { openEvent } = useDetailNavigation();
   const booking = event.myBooking;
   const isNext = kind === 'nextUp';
   const isInProgress = isAttending(event, now) && hasEventStarted(event, now);
 
   const bookedPill = booking?.movedFrom ? (
-    <StatusPill label="Moved" icon="calendar-arrow-right" tone="caution" />
+    <StatusPill label="Changed" icon="calendar-arrow-right" tone="caution" />
   ) : (
     <StatusPill label="Booked" icon="check" />
   );

@@ -7,13 +7,13 @@ import { QueryView, useRefreshControl } from '../../../../components/data';
 import { EventRow, EventRowSkeleton } from '../../../../components/events/EventRow';
 import { StyleTileGrid } from '../../../../components/styles/StyleTileGrid';
 import { useEventSearch, useTeacherSuggestions } from '../../../../hooks/data/useSearch';
+import { useDetailNavigation } from '../../../../hooks/useDetailNavigation';
 import { useNow } from '../../../../hooks/useNow';
 import { useCurrentUser } from '../../../../hooks/useSession';
 import { spacing } from '../../../../theme';
 import { buildCircleQuery, buildEventQuery } from '../../search/queries';
 import type { ResultListView, SearchPartProps } from '../discoverView';
 import { NoEventsView } from '../results/NoEventsView';
-import { useResultNavigation } from '../useResultNavigation';
 import { SuggestedTeachers } from './SuggestedTeachers';
 
 const SUGGESTION_COUNT = 10;
@@ -26,7 +26,7 @@ interface BrowseViewProps extends SearchPartProps {
 export function BrowseView({ criteria, onChange, onViewChange }: BrowseViewProps): ReactElement {
   const now = useNow();
   const { styles: favouriteStyles } = useCurrentUser();
-  const { openEvent } = useResultNavigation();
+  const { openEvent } = useDetailNavigation();
   const suggestionsQuery = useTeacherSuggestions({
     ...buildCircleQuery(criteria),
     limit: SUGGESTION_COUNT,

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Rail, Section } from '../../../../components/common';
 import { FollowButton } from '../../../../components/teachers/FollowButton';
 import { TeacherTile, TeacherTileSkeleton } from '../../../../components/teachers/TeacherTile';
+import { useDetailNavigation } from '../../../../hooks/useDetailNavigation';
 import { formatSuggestionReason } from '../../search/labels';
-import { useResultNavigation } from '../useResultNavigation';
 
 interface SuggestedTeachersProps {
   query: UseQueryResult<TeacherSuggestion[]>;
@@ -17,7 +17,7 @@ export function SuggestedTeachers({
   query,
   onSeeAll,
 }: SuggestedTeachersProps): ReactElement | null {
-  const { openTeacher } = useResultNavigation();
+  const { openTeacher } = useDetailNavigation();
   if (!query.isPending && !query.data?.length) return null;
 
   return (

@@ -23,7 +23,7 @@ interface ShowEventsButtonProps {
 function ShowEventsButton({ criteria, onPress }: ShowEventsButtonProps): ReactElement {
   const { data: eventCount } = useEventCount(buildEventQuery(criteria));
   const countLabel = eventCount ? formatEventCount(eventCount) : 'events';
-  const label = eventCount?.count === 0 ? 'Apply (no events match)' : `Show ${countLabel}`;
+  const label = eventCount?.count === 0 ? 'No matches · see options' : `Show ${countLabel}`;
   return <Button label={label} onPress={onPress} />;
 }
 

@@ -4,9 +4,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { IconButton, Stack } from '../../../../components/common';
 import { EventRow, EventRowSkeleton } from '../../../../components/events/EventRow';
 import { useEventSearch } from '../../../../hooks/data/useSearch';
+import { useDetailNavigation } from '../../../../hooks/useDetailNavigation';
 import { useNow } from '../../../../hooks/useNow';
 import { spacing } from '../../../../theme';
-import { useResultNavigation } from '../useResultNavigation';
 import { RetryBanner } from './RetryBanner';
 
 const CARD_GAP = spacing.sm;
@@ -19,7 +19,7 @@ interface PinEventCarouselProps {
 /** The events of the selected pin. The edge of the next card shows that the row scrolls. */
 export function PinEventCarousel({ query, onClose }: PinEventCarouselProps): ReactElement {
   const now = useNow();
-  const { openEvent } = useResultNavigation();
+  const { openEvent } = useDetailNavigation();
   const eventsQuery = useEventSearch(query);
   const [cardWidth, setCardWidth] = useState(0);
 

@@ -5,18 +5,18 @@ import { Card, Text } from '../../../../components/common';
 import { FollowButton } from '../../../../components/teachers/FollowButton';
 import { PersonRow } from '../../../../components/teachers/PersonRow';
 import { useTeacherSearch } from '../../../../hooks/data/useSearch';
+import { useDetailNavigation } from '../../../../hooks/useDetailNavigation';
 import { spacing } from '../../../../theme';
 import { formatTeacherName } from '../../../../utils/names';
 import { joinParts } from '../../../../utils/text';
 import { buildTeacherQuery, type SearchCriteria } from '../../search/queries';
-import { useResultNavigation } from '../useResultNavigation';
 
 const MAX_TEACHER_COUNT = 2;
 
 /** The first teachers whose names match, shown above the events. */
 export function MatchingTeachers({ criteria }: { criteria: SearchCriteria }): ReactElement | null {
   const { data: teachers } = useTeacherSearch(buildTeacherQuery(criteria));
-  const { openTeacher } = useResultNavigation();
+  const { openTeacher } = useDetailNavigation();
   if (!teachers?.length) return null;
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { IconDisc, Row, Stack, Text } from '../../../components/common';
-import type { IconName, Tone } from '../../../theme';
+import { IconDisc, Row, Stack, Text } from '../common';
+import type { IconName, Tone } from '../../theme';
 
 interface NoteRowProps {
   icon: IconName;
