@@ -6,7 +6,8 @@ export type TabRoutes = {
   Feed: undefined;
   Discover: undefined;
   /** Navigating to it without a `period` shows upcoming events. */
-  Schedule: { period: SchedulePeriod } | undefined;
+  /** `date` scrolls the upcoming list to that day. */
+  Schedule: { period: SchedulePeriod; date?: string } | undefined;
   Account: undefined;
   Studio: undefined;
 };

@@ -4,6 +4,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
 import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
 import { parseISO } from 'date-fns/parseISO';
@@ -56,6 +57,14 @@ export function listMonthWeeks(monthStart: string): string[][] {
   const weekCount = getWeeksInMonth(parseISO(monthStart), { weekStartsOn: 1 });
   return Array.from({ length: weekCount }, (_, index) =>
     listWeekDates(addCalendarDays(monthStart, index * 7)),
+  );
+}
+
+/** Returns every date of the month that contains `date`. */
+export function listMonthDates(date: string): string[] {
+  const dayCount = getDaysInMonth(parseISO(date));
+  return Array.from({ length: dayCount }, (_, index) =>
+    addCalendarDays(getMonthStart(date), index),
   );
 }
 

@@ -126,6 +126,8 @@ test('following reveals the teacher’s messages on the profile', async ({ serve
   const teacher = await createTeacher(server);
   await getBody(teacher.post('/messages', { audience: 'followers', text: 'Bring a blanket.' }));
   const page = await openApp(await createUser(server), { link: `unfurl://teachers/${teacher.id}` });
+  await page.getByRole('tab', { name: 'Messages' }).click();
+  await expect(page.getByText('Messages are for followers')).toBeVisible();
 
   await getFollowButton(page, 'Follow').click();
 

@@ -103,8 +103,11 @@ test('Teacher profile and Following', async ({ server, openApp }) => {
   await captureScreen(page, 'following');
 
   await clickButton(page, /^Mira Shah/);
-  await expect(page.getByRole('heading', { name: 'Recent messages' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Mira Shah' })).toBeVisible();
   await captureScreen(page, 'teacher');
+
+  await page.getByRole('tab', { name: 'Messages' }).click();
+  await captureScreen(page, 'teacher-messages');
 });
 
 test('Teacher profile: empty states', async ({ server, openApp }) => {

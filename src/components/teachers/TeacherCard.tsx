@@ -1,34 +1,34 @@
 import type { Teacher } from '@unfurl/contract';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOptimisticTeacher } from '../../hooks/data/useFollows';
+import { useDetailNavigation } from '../../hooks/useDetailNavigation';
 import { formatTeacherName } from '../../utils/names';
 import { formatCount } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 import { Card, Row, Skeleton, SkeletonGroup, Stack, Text, Touchable } from '../common';
 import { StyleTagList } from '../styles/StyleTag';
+import { FollowButton } from './FollowButton';
 import { PersonPlaceholder, PersonRow } from './PersonRow';
 
 const AVATAR_SIZE = 52;
 
-interface TeacherCardProps {
+export const TeacherCard = memo(function TeacherCard({
+  teacher,
+}: {
   teacher: Teacher;
-  onPress: (teacher: Teacher) => void;
-  /** The Follow button, in its compact size. */
-  action?: ReactNode;
-}
-
-export function TeacherCard({ teacher, onPress, action }: TeacherCardProps): ReactElement {
+}): ReactElement {
+  const { openTeacher } = useDetailNavigation();
+  const { followerCount } = useOptimisticTeacher(teacher);
   return (
     <Card gap="sm">
-      <Touchable feedback="card" onPress={() => onPress(teacher)}>
+      <Touchable feedback="card" onPress={() => openTeacher(teacher)}>
         <Stack gap="sm">
           <PersonRow
             name={formatTeacherName(teacher)}
             photoUrl={teacher.photoUrl}
             avatarSize={AVATAR_SIZE}
-            subtitle={joinParts([
-              teacher.primaryCity,
-              formatCount(teacher.followerCount, 'follower'),
-            ])}
+            subtitle={joinParts([teacher.primaryCity, formatCount(followerCount, 'follower')])}
           />
           {teacher.bio ? (
             <Text variant="detail" numberOfLines={2}>
@@ -41,11 +41,13 @@ export function TeacherCard({ teacher, onPress, action }: TeacherCardProps): Rea
         <Stack fill>
           <StyleTagList yogaStyles={teacher.styles} maxCount={2} />
         </Stack>
-        {action}
+        <View style={styles.action}>
+          <FollowButton teacher={teacher} compact />
+        </View>
       </Row>
     </Card>
   );
-}
+});
 
 export function TeacherCardSkeleton({ count = 4 }: { count?: number }): ReactElement {
   return (
@@ -58,3 +60,6 @@ export function TeacherCardSkeleton({ count = 4 }: { count?: number }): ReactEle
     </SkeletonGroup>
   );
 }
+
+// Fits "Unfollow", so that the tags do not wrap differently after a tap.
+const styles = StyleSheet.create({ action: { minWidth: 96 } });

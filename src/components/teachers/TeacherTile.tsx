@@ -1,27 +1,27 @@
 import type { Teacher } from '@unfurl/contract';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDetailNavigation } from '../../hooks/useDetailNavigation';
 import { sizes, spacing } from '../../theme';
 import { formatTeacherName } from '../../utils/names';
 import { Avatar, Card, Skeleton, SkeletonGroup, Stack, Text, Touchable } from '../common';
+import { FollowButton } from './FollowButton';
 
 const AVATAR_SIZE = 72;
 
 interface TeacherTileProps {
   teacher: Teacher;
-  /** Why the teacher is suggested, such as "Teaches Yin near you". */
+  /** Why the teacher is suggested, such as "Teaches Yin nearby". */
   reason: string;
-  onPress: (teacher: Teacher) => void;
-  /** The Follow button, in its compact size. */
-  action?: ReactNode;
 }
 
 /** A narrow card for a Rail. */
-export function TeacherTile({ teacher, reason, onPress, action }: TeacherTileProps): ReactElement {
+export function TeacherTile({ teacher, reason }: TeacherTileProps): ReactElement {
+  const { openTeacher } = useDetailNavigation();
   const name = formatTeacherName(teacher);
   return (
     <Card padding="md" style={styles.tile}>
-      <Touchable onPress={() => onPress(teacher)} style={styles.identity}>
+      <Touchable onPress={() => openTeacher(teacher)} style={styles.identity}>
         <Avatar name={name} photoUrl={teacher.photoUrl} size={AVATAR_SIZE} />
         <Stack gap="xxs" style={styles.texts}>
           <Text variant="bodyStrong" align="center" numberOfLines={2}>
@@ -32,7 +32,7 @@ export function TeacherTile({ teacher, reason, onPress, action }: TeacherTilePro
           </Text>
         </Stack>
       </Touchable>
-      {action}
+      <FollowButton teacher={teacher} compact />
     </Card>
   );
 }

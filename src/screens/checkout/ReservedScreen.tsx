@@ -7,6 +7,7 @@ import { NotificationPrompt } from '../../components/notifications/NotificationP
 import { useEvent } from '../../hooks/data/useEvent';
 import { useNow } from '../../hooks/useNow';
 import type { StackScreenProps } from '../../types/routes';
+import { getEventDate } from '../../utils/eventTimes';
 import { BookingEndedView } from './parts/BookingEndedView';
 import { ConfirmationHeader } from './parts/ConfirmationHeader';
 import { EventSummary, EventSummarySkeleton } from './parts/EventSummary';
@@ -54,7 +55,12 @@ export function ReservedScreen({ navigation, route }: StackScreenProps<'Reserved
             <AddToCalendarButton event={bookedEvent} />
             <Button
               label="See my schedule"
-              onPress={() => navigation.popTo('Tabs', { screen: 'Schedule' })}
+              onPress={() =>
+                navigation.popTo('Tabs', {
+                  screen: 'Schedule',
+                  params: { period: 'upcoming', date: getEventDate(bookedEvent) },
+                })
+              }
             />
           </>
         )

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { EmptyView, Page, TopBar } from '../../components/common';
+import { CoverToolbar } from '../../components/covers/CoverToolbar';
+import { useCoverVisibility } from '../../components/covers/useCoverVisibility';
 import { OfflineBar, QueryView } from '../../components/data';
-import { SafetyMenu } from '../../components/safety/SafetyMenu';
-import { ShareButton } from '../../components/sharing/ShareButton';
 import { FollowButton } from '../../components/teachers/FollowButton';
 import { useEntity } from '../../hooks/data/useEntity';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -10,8 +10,9 @@ import { hasErrorCode } from '../../services/requestError';
 import type { StackScreenProps } from '../../types/routes';
 import { formatTeacherName } from '../../utils/names';
 import { BlockedTeacherView } from './parts/teacher/BlockedTeacherView';
+import { TeacherActions } from './parts/teacher/TeacherActions';
 import { TeacherContent } from './parts/teacher/TeacherContent';
-import { TeacherSkeleton } from './parts/teacher/TeacherIdentity';
+import { TEACHER_COVER_HEIGHT, TeacherSkeleton } from './parts/teacher/TeacherIdentity';
 
 export function TeacherScreen({
   navigation,
@@ -22,25 +23,16 @@ export function TeacherScreen({
   const query = useEntity('teacher', teacherId);
   const hasStoppedTeaching = hasErrorCode(query.error, 'not_found');
   const teacher = hasStoppedTeaching ? undefined : query.data;
+  const { isCoverVisible, handleScroll } = useCoverVisibility(TEACHER_COVER_HEIGHT);
 
   useEffect(() => {
     if (isOwnProfile) navigation.replace('EditAccount');
   }, [isOwnProfile, navigation]);
   if (isOwnProfile) return null;
 
-  const actions = teacher && (
-    <>
-      <ShareButton collection="teachers" id={teacherId} title={formatTeacherName(teacher)} />
-      <SafetyMenu
-        person={teacher}
-        isBlocked={teacher.blocked}
-        reportTarget={{ targetType: 'teacher', targetId: teacherId }}
-      />
-    </>
-  );
   const header = (
     <>
-      <TopBar actions={actions} />
+      {!teacher && <TopBar title="Teacher" />}
       <OfflineBar updatedAt={query.dataUpdatedAt} />
     </>
   );
@@ -51,6 +43,13 @@ export function TeacherScreen({
       footer={teacher && !teacher.blocked && <FollowButton teacher={teacher} />}
       scroll={false}
     >
+      {teacher && (
+        <CoverToolbar
+          title={formatTeacherName(teacher)}
+          isOverCover={isCoverVisible && !teacher.blocked}
+          renderActions={variant => <TeacherActions teacher={teacher} variant={variant} />}
+        />
+      )}
       {hasStoppedTeaching ? (
         <EmptyView
           icon="account-off-outline"
@@ -70,6 +69,7 @@ export function TeacherScreen({
               <TeacherContent
                 key={teacherId}
                 teacher={loadedTeacher}
+                onScroll={handleScroll}
                 onRefresh={() => void query.refetch()}
               />
             )

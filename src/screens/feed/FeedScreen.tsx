@@ -1,7 +1,7 @@
 import type { FeedItem } from '@unfurl/contract';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyView, IconButton, Page, TabHeader } from '../../components/common';
+import { IconButton, Page, TabHeader } from '../../components/common';
 import { OfflineBar, PagedListView } from '../../components/data';
 import { NotificationPrompt } from '../../components/notifications/NotificationPrompt';
 import { useFeed } from '../../hooks/data/useFeed';
@@ -9,13 +9,15 @@ import { useNow } from '../../hooks/useNow';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { spacing } from '../../theme';
+import { hasEventStarted } from '../../utils/eventActions';
 import { getFeedItemKey } from '../../utils/feedItems';
+import { EmptyFeed } from './parts/EmptyFeed';
 import { FeedCard, FeedFooter, FeedSkeleton } from './parts/FeedCard';
 import { NewPostsPill } from './parts/NewPostsPill';
 import { useNewPosts } from './parts/useNewPosts';
 
 function hasStarted(item: FeedItem, now: Date): boolean {
-  return item.kind === 'event' && Date.parse(item.event.startAt) <= now.getTime();
+  return item.kind === 'event' && hasEventStarted(item.event, now);
 }
 
 export function FeedScreen(): ReactElement {
@@ -65,17 +67,7 @@ export function FeedScreen(): ReactElement {
         }
         skeleton={<FeedSkeleton />}
         footer={items?.length ? <FeedFooter /> : null}
-        empty={
-          <EmptyView
-            icon="sprout-outline"
-            title="Follow a teacher to fill your feed"
-            message="Their upcoming events and messages will appear here."
-            action={{
-              label: 'Discover teachers',
-              onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
-            }}
-          />
-        }
+        empty={<EmptyFeed />}
       />
     </Page>
   );

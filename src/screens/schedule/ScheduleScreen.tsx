@@ -48,7 +48,15 @@ export function ScheduleScreen({
 
   return (
     <Page header={header} scroll={false}>
-      {period === 'upcoming' ? <UpcomingView onShowPast={() => setPeriod('past')} /> : <PastView />}
+      {period === 'upcoming' ? (
+        <UpcomingView
+          requestedDate={route.params?.date}
+          onRequestHandled={() => navigation.setParams({ date: undefined })}
+          onShowPast={() => setPeriod('past')}
+        />
+      ) : (
+        <PastView />
+      )}
     </Page>
   );
 }

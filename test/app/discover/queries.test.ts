@@ -9,14 +9,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DATE_PRESET_LABELS } from '../../../src/screens/discover/search/dateFilter.ts';
 import { getHomePlace, listActiveFilters } from '../../../src/screens/discover/search/filters.ts';
-import {
-  formatEventCount,
-  formatSuggestionReason,
-} from '../../../src/screens/discover/search/labels.ts';
+import { formatEventCount } from '../../../src/screens/discover/search/labels.ts';
 import {
   buildEventQuery,
   buildTeacherQuery,
 } from '../../../src/screens/discover/search/queries.ts';
+import { formatSuggestionReason } from '../../../src/utils/teacherLabels';
 import { BERLIN, buildCriteria } from './criteria.ts';
 
 test('every combination of filters builds a valid event query', () => {

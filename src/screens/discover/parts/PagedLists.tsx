@@ -1,11 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Teacher, YogaEvent } from '@unfurl/contract';
-import { memo, useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { PagedListView } from '../../../components/data';
 import { EventRow, EventRowSkeleton } from '../../../components/events/EventRow';
-import { FollowButton } from '../../../components/teachers/FollowButton';
 import { TeacherCard, TeacherCardSkeleton } from '../../../components/teachers/TeacherCard';
-import { useOptimisticTeacher } from '../../../hooks/data/useFollows';
 import type { PagedQueryResult } from '../../../hooks/data/usePagedQuery';
 import { useDetailNavigation } from '../../../hooks/useDetailNavigation';
 import { useNow } from '../../../hooks/useNow';
@@ -17,11 +15,6 @@ interface ListProps<Item> {
   /** The list scrolls to its top whenever this value changes. */
   scrollResetKey?: string;
   onRefresh?: () => void;
-}
-
-interface EventListProps extends ListProps<YogaEvent> {
-  /** Replaces each row's line with the teacher and the location. */
-  formatDetail?: (event: YogaEvent) => string;
 }
 
 function getItemId(item: { id: string }): string {
@@ -37,9 +30,8 @@ function useScrollReset<Item>(resetKey?: string): RefObject<FlashListRef<Item> |
 export function PagedEventList({
   header,
   scrollResetKey,
-  formatDetail,
   ...listProps
-}: EventListProps): ReactElement {
+}: ListProps<YogaEvent>): ReactElement {
   const now = useNow();
   const { openEvent } = useDetailNavigation();
   const listRef = useScrollReset<YogaEvent>(scrollResetKey);
@@ -49,30 +41,12 @@ export function PagedEventList({
       listRef={listRef}
       data={listProps.query.data}
       keyExtractor={getItemId}
-      renderItem={({ item }) => (
-        <EventRow event={item} now={now} detail={formatDetail?.(item)} onPress={openEvent} />
-      )}
+      renderItem={({ item }) => <EventRow event={item} now={now} onPress={openEvent} />}
       ListHeaderComponent={header}
       skeleton={<EventRowSkeleton />}
     />
   );
 }
-
-const TeacherListItem = memo(function TeacherListItem({
-  teacher,
-}: {
-  teacher: Teacher;
-}): ReactElement {
-  const { openTeacher } = useDetailNavigation();
-  const optimisticTeacher = useOptimisticTeacher(teacher);
-  return (
-    <TeacherCard
-      teacher={optimisticTeacher}
-      onPress={openTeacher}
-      action={<FollowButton teacher={teacher} compact />}
-    />
-  );
-});
 
 export function PagedTeacherList({
   header,
@@ -86,7 +60,7 @@ export function PagedTeacherList({
       listRef={listRef}
       data={listProps.query.data}
       keyExtractor={getItemId}
-      renderItem={({ item }) => <TeacherListItem teacher={item} />}
+      renderItem={({ item }) => <TeacherCard teacher={item} />}
       ListHeaderComponent={header}
       skeleton={<TeacherCardSkeleton />}
     />

@@ -3,7 +3,6 @@ import {
   YOGA_STYLE_LABELS,
   type EventCount,
   type EventSort,
-  type TeacherSuggestion,
 } from '@unfurl/contract';
 import { formatCount, formatDistance } from '../../../utils/numbers';
 import { formatDateFilter } from './dateFilter';
@@ -43,15 +42,4 @@ export function formatFilterValues(
 /** "1 event" or "200+ events". */
 export function formatEventCount({ count, capped }: EventCount): string {
   return capped ? `${count}+ events` : formatCount(count, 'event');
-}
-
-/** "Teaches Yin nearby" or "Teaches Hatha in Lisbon". It names a favourite style if one matches. */
-export function formatSuggestionReason({
-  teacher,
-  nearby,
-  matchedStyles,
-}: TeacherSuggestion): string {
-  const style = [...matchedStyles, ...teacher.styles].find(candidate => candidate !== 'other');
-  const location = nearby ? 'nearby' : `in ${teacher.primaryCity}`;
-  return `Teaches ${style ? YOGA_STYLE_LABELS[style] : 'yoga'} ${location}`;
 }

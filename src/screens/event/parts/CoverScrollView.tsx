@@ -1,16 +1,13 @@
 import type { YogaEvent } from '@unfurl/contract';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Stack } from '../../../components/common';
+import { CoverPanel } from '../../../components/covers/CoverPanel';
+import { useCoverVisibility } from '../../../components/covers/useCoverVisibility';
 import { useRefreshControl } from '../../../components/data';
 import { EventCover } from '../../../components/events/EventCover';
-import { createThemedStyles, radii } from '../../../theme';
-import { EventToolbar, TOOLBAR_HEIGHT } from './EventToolbar';
+import { EventToolbar } from './EventToolbar';
 
 export const COVER_HEIGHT = 220;
-
-const COVER_OVERLAP = radii.panel;
-const COLLAPSE_OFFSET = COVER_HEIGHT - COVER_OVERLAP - TOOLBAR_HEIGHT;
 
 interface CoverScrollViewProps {
   event: YogaEvent;
@@ -24,9 +21,8 @@ export function CoverScrollView({
   onRefresh,
   children,
 }: CoverScrollViewProps): ReactElement {
-  const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
-  const [isCoverVisible, setIsCoverVisible] = useState(true);
+  const { isCoverVisible, handleScroll } = useCoverVisibility(COVER_HEIGHT);
 
   return (
     <>
@@ -35,26 +31,11 @@ export function CoverScrollView({
         tabIndex={0}
         refreshControl={refreshControl}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) =>
-          setIsCoverVisible(nativeEvent.contentOffset.y < COLLAPSE_OFFSET)
-        }
+        onScroll={handleScroll}
       >
         <EventCover event={event} height={COVER_HEIGHT} photoSize="large" />
-        <Stack gutter gap="xl" style={styles.panel}>
-          {children}
-        </Stack>
+        <CoverPanel>{children}</CoverPanel>
       </ScrollView>
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ palette, spacing }) => ({
-  panel: {
-    marginTop: -COVER_OVERLAP,
-    paddingTop: spacing.gutter,
-    paddingBottom: spacing.xl,
-    borderTopLeftRadius: COVER_OVERLAP,
-    borderTopRightRadius: COVER_OVERLAP,
-    backgroundColor: palette.canvas,
-  },
-}));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { listContentStyle, Skeleton, SkeletonGroup, Stack } from '../../../components/common';
+import { TOOLBAR_HEIGHT } from '../../../components/covers/CoverToolbar';
 import { PersonPlaceholder } from '../../../components/teachers/PersonRow';
 import { COVER_HEIGHT } from './CoverScrollView';
-import { TOOLBAR_HEIGHT } from './EventToolbar';
 
 export function EventSkeleton(): ReactElement {
   return (

@@ -1,37 +1,48 @@
 import type { Message } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { Card, Divider, FactRow, Icon, Text, Touchable } from '../../../components/common';
+import { Card, Divider, FactRow, Icon, Section, Text, Touchable } from '../../../components/common';
 import { EventRow, EventRowSkeleton } from '../../../components/events/EventRow';
 import { PersonRow } from '../../../components/teachers/PersonRow';
 import { useEvent } from '../../../hooks/data/useEvent';
+import { useEventSearch } from '../../../hooks/data/useSearch';
+import { useDetailNavigation } from '../../../hooks/useDetailNavigation';
 import { useNow } from '../../../hooks/useNow';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { formatTeacherName } from '../../../utils/names';
 import { formatDayAndTime, toWallTime } from '../../../utils/times';
 import { UncroppedPhoto } from './UncroppedPhoto';
 
+const AUTHOR_EVENT_COUNT = 3;
+
 /** The message is readable without its event, so a failed request renders nothing. */
 function MessageEvent({ eventId, now }: { eventId: string; now: Date }): ReactElement | null {
-  const navigation = useStackNavigation();
+  const { openEvent } = useDetailNavigation();
   const { data: event, isPending } = useEvent(eventId);
   if (!event) return isPending ? <EventRowSkeleton count={1} /> : null;
+  return <EventRow event={event} now={now} onPress={openEvent} />;
+}
+
+function AuthorEvents({ authorId, now }: { authorId: string; now: Date }): ReactElement | null {
+  const { openEvent } = useDetailNavigation();
+  const { data: events } = useEventSearch({ teacherId: authorId, limit: AUTHOR_EVENT_COUNT });
+  if (!events?.length) return null;
   return (
-    <EventRow event={event} now={now} onPress={() => navigation.navigate('Event', { eventId })} />
+    <Section title="Their next events">
+      {events.map(event => (
+        <EventRow key={event.id} event={event} now={now} onPress={openEvent} />
+      ))}
+    </Section>
   );
 }
 
 export function MessageContent({ message }: { message: Message }): ReactElement {
-  const navigation = useStackNavigation();
+  const { openTeacher } = useDetailNavigation();
   const now = useNow();
   const { author, eventId } = message;
 
   return (
     <>
       <Card gap="lg">
-        <Touchable
-          feedback="row"
-          onPress={() => navigation.navigate('Teacher', { teacherId: author.id })}
-        >
+        <Touchable feedback="row" onPress={() => openTeacher(author)}>
           <PersonRow
             name={formatTeacherName(author)}
             photoUrl={author.photoUrl}
@@ -47,7 +58,11 @@ export function MessageContent({ message }: { message: Message }): ReactElement 
           text={eventId ? 'Sent to attendees only' : 'Sent to all followers'}
         />
       </Card>
-      {eventId ? <MessageEvent eventId={eventId} now={now} /> : null}
+      {eventId ? (
+        <MessageEvent eventId={eventId} now={now} />
+      ) : (
+        <AuthorEvents authorId={author.id} now={now} />
+      )}
     </>
   );
 }

@@ -1,10 +1,11 @@
 import type { YogaEvent } from '@unfurl/contract';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common';
 import { EventRow } from '../../../components/events/EventRow';
 import { StyleTag } from '../../../components/styles/StyleTag';
 import { useDetailNavigation } from '../../../hooks/useDetailNavigation';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { spacing } from '../../../theme';
 import { formatTeacherName } from '../../../utils/names';
 import { getAttendance } from '../../../utils/scheduleEvents';
 import { AttendanceBadge } from './AttendanceBadge';
@@ -16,35 +17,40 @@ interface PastItemProps {
 }
 
 export const PastItem = memo(function PastItem({ event, now }: PastItemProps): ReactElement {
-  const navigation = useStackNavigation();
-  const { openEvent } = useDetailNavigation();
+  const { openEvent, openTeacher } = useDetailNavigation();
   const teacher = getAttendance(event, now) === 'booked' ? event.teacher : null;
+  const rowProps = { event, now, onPress: openEvent, summary: <AttendanceNote event={event} /> };
 
+  if (!teacher) {
+    const styleTag = <StyleTag yogaStyle={event.styles[0]} />;
+    return (
+      <EventRow
+        {...rowProps}
+        badge={<AttendanceBadge event={event} now={now} fallback={styleTag} />}
+      />
+    );
+  }
+  // A control cannot contain another, so the button is laid over a spacer in the pressable row.
   return (
     <EventRow
-      event={event}
-      now={now}
-      onPress={openEvent}
-      summary={<AttendanceNote event={event} />}
-      badge={
-        <AttendanceBadge
-          event={event}
-          now={now}
-          fallback={<StyleTag yogaStyle={event.styles[0]} />}
-        />
-      }
+      {...rowProps}
+      badge={<View style={styles.spacer} />}
       footer={
-        teacher && (
+        <View style={styles.action}>
           <Button
             label="Book again"
             aria-label={`Book again with ${formatTeacherName(teacher)}`}
-            icon="repeat"
-            variant="secondary"
+            variant="text"
             compact
-            onPress={() => navigation.navigate('Teacher', { teacherId: teacher.id })}
+            onPress={() => openTeacher(teacher)}
           />
-        )
+        </View>
       }
     />
   );
+});
+
+const styles = StyleSheet.create({
+  spacer: { width: 100, height: spacing.xl },
+  action: { position: 'absolute', right: spacing.xs, bottom: spacing.xxs },
 });

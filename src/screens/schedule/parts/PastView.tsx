@@ -1,9 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { EmptyView } from '../../../components/common';
 import { OfflineBar } from '../../../components/data';
-import { usePastSchedule, useScheduleSummary } from '../../../hooks/data/useSchedule';
+import {
+  useAutoPaging,
+  usePastSchedule,
+  useScheduleSummary,
+} from '../../../hooks/data/useSchedule';
 import { useNow } from '../../../hooks/useNow';
-import { formatCalendarDate } from '../../../utils/calendarDates';
+import { formatCalendarDate, getMonthStart, toCalendarDate } from '../../../utils/calendarDates';
 import { buildPastRows } from '../../../utils/scheduleRows';
 import { ListHeading } from './ListHeading';
 import { MonthSummary } from './MonthSummary';
@@ -18,6 +22,8 @@ export function PastView(): ReactElement {
   const findClassAction = useFindClassAction();
   const rows = useMemo(() => buildPastRows(query.data ?? []), [query.data]);
   const attended = summaryQuery.data?.attendedThisMonth;
+  // The summary draws every event of this month, which can be more than one page.
+  useAutoPaging(query, rows.at(-1)?.date === getMonthStart(toCalendarDate(now)));
 
   return (
     <>
@@ -28,7 +34,11 @@ export function PastView(): ReactElement {
         onRefresh={summaryQuery.refetch}
         renderHeading={date => <ListHeading title={formatCalendarDate(date, 'MMMM yyyy')} />}
         renderEvent={({ event }) => <PastItem event={event} now={now} />}
-        ListHeaderComponent={attended?.eventCount ? <MonthSummary {...attended} /> : null}
+        ListHeaderComponent={
+          attended?.eventCount ? (
+            <MonthSummary totals={attended} pastEvents={query.data ?? []} now={now} />
+          ) : null
+        }
         empty={
           <EmptyView
             icon="history"

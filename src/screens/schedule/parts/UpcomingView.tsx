@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Button, EmptyView, Stack } from '../../../components/common';
 import { OfflineBar } from '../../../components/data';
 import { useUpcomingSchedule } from '../../../hooks/data/useSchedule';
@@ -12,13 +12,34 @@ import { useAgenda } from './useAgenda';
 import { useBookedDates } from './useBookedDates';
 import { useFindClassAction } from './useFindClassAction';
 
-export function UpcomingView({ onShowPast }: { onShowPast: () => void }): ReactElement {
+interface UpcomingViewProps {
+  /** A day to scroll to. The caller clears it in `onRequestHandled`. */
+  requestedDate?: string;
+  onRequestHandled: () => void;
+  onShowPast: () => void;
+}
+
+export function UpcomingView({
+  requestedDate,
+  onRequestHandled,
+  onShowPast,
+}: UpcomingViewProps): ReactElement {
   const now = useNow();
   const query = useUpcomingSchedule();
   const { events, rows, activeDate, isLoadingDate, selectDate, listProps } = useAgenda(query, now);
   const bookedDates = useBookedDates(events, query.hasNextPage);
   const findClassAction = useFindClassAction();
   const hasRows = rows.length > 0;
+
+  // The list cannot scroll to a row before it has measured its first rows.
+  const [isListMeasured, setIsListMeasured] = useState(false);
+  const handleRequest = useEffectEvent((date: string) => {
+    selectDate(date);
+    onRequestHandled();
+  });
+  useEffect(() => {
+    if (requestedDate && isListMeasured) handleRequest(requestedDate);
+  }, [requestedDate, isListMeasured]);
 
   return (
     <>
@@ -36,6 +57,7 @@ export function UpcomingView({ onShowPast }: { onShowPast: () => void }): ReactE
         {...listProps}
         query={query}
         data={rows}
+        onLoad={() => setIsListMeasured(true)}
         renderHeading={date => <DayHeading date={date} now={now} />}
         renderEvent={({ kind, date, event, overlap }) => (
           <UpcomingItem kind={kind} date={date} event={event} overlap={overlap} now={now} />

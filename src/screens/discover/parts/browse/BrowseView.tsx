@@ -6,6 +6,7 @@ import { listContentStyle, Section } from '../../../../components/common';
 import { QueryView, useRefreshControl } from '../../../../components/data';
 import { EventRow, EventRowSkeleton } from '../../../../components/events/EventRow';
 import { StyleTileGrid } from '../../../../components/styles/StyleTileGrid';
+import { SuggestedTeachers } from '../../../../components/teachers/SuggestedTeachers';
 import { useEventSearch, useTeacherSuggestions } from '../../../../hooks/data/useSearch';
 import { useDetailNavigation } from '../../../../hooks/useDetailNavigation';
 import { useNow } from '../../../../hooks/useNow';
@@ -14,7 +15,6 @@ import { spacing } from '../../../../theme';
 import { buildCircleQuery, buildEventQuery } from '../../search/queries';
 import type { ResultListView, SearchPartProps } from '../discoverView';
 import { NoEventsView } from '../results/NoEventsView';
-import { SuggestedTeachers } from './SuggestedTeachers';
 
 const SUGGESTION_COUNT = 10;
 const UPCOMING_EVENT_COUNT = 4;

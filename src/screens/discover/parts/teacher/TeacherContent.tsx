@@ -1,54 +1,78 @@
-import type { Teacher } from '@unfurl/contract';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card, IconDisc, Row, SectionHeader, Stack, Text } from '../../../../components/common';
+import type { Message, Teacher, YogaEvent } from '@unfurl/contract';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import {
+  listContentStyle,
+  SegmentedControl,
+  Stack,
+  type Option,
+} from '../../../../components/common';
+import { PagedListView } from '../../../../components/data';
+import { EventRow, EventRowSkeleton } from '../../../../components/events/EventRow';
+import { MessageCard, MessageCardSkeleton } from '../../../../components/messages/MessageCard';
+import { useTeacherMessages } from '../../../../hooks/data/useMessages';
 import { useEventSearch } from '../../../../hooks/data/useSearch';
-import { sizes, spacing } from '../../../../theme';
+import { useDetailNavigation } from '../../../../hooks/useDetailNavigation';
+import { useNow } from '../../../../hooks/useNow';
+import { spacing } from '../../../../theme';
 import { formatEventLocation } from '../../../../utils/eventLabels';
-import { PagedEventList } from '../PagedLists';
-import { RecentMessages } from './RecentMessages';
+import { TeacherEmptyCard, type TeacherSection } from './TeacherEmptyCard';
 import { TeacherIdentity } from './TeacherIdentity';
 
-interface TeacherContentProps {
+const SECTION_OPTIONS: Option<TeacherSection>[] = [
+  { value: 'events', label: 'Events' },
+  { value: 'messages', label: 'Messages' },
+];
+
+interface TeacherContentProps extends Pick<ScrollViewProps, 'onScroll'> {
   teacher: Teacher;
   onRefresh: () => void;
 }
 
-function NoUpcomingEvents({ following }: Pick<Teacher, 'following'>): ReactElement {
-  return (
-    <Card>
-      <Row gap="md">
-        <IconDisc icon="calendar-blank-outline" size={sizes.field} />
-        <Stack fill gap="none">
-          <Text variant="bodyStrong">Nothing planned yet</Text>
-          <Text variant="detail" color="inkMuted">
-            {following
-              ? 'New events will appear in your Feed.'
-              : 'Follow to see new events in your Feed.'}
-          </Text>
-        </Stack>
-      </Row>
-    </Card>
-  );
-}
-
-export function TeacherContent({ teacher, onRefresh }: TeacherContentProps): ReactElement {
+export function TeacherContent({ teacher, ...listProps }: TeacherContentProps): ReactElement {
+  const now = useNow();
+  const { openEvent, openMessage } = useDetailNavigation();
+  const [section, setSection] = useState<TeacherSection>('events');
   const eventsQuery = useEventSearch({ teacherId: teacher.id });
+  const messagesQuery = useTeacherMessages(teacher.id);
+  const query = section === 'events' ? eventsQuery : messagesQuery;
+
+  function renderItem({ item }: { item: YogaEvent | Message }): ReactElement {
+    if ('author' in item) return <MessageCard message={item} now={now} onPress={openMessage} />;
+    return (
+      <EventRow event={item} now={now} detail={formatEventLocation(item)} onPress={openEvent} />
+    );
+  }
+
   return (
-    <PagedEventList
-      query={eventsQuery}
-      formatDetail={formatEventLocation}
-      header={
-        <Stack gap="xl" style={styles.header}>
+    <PagedListView<YogaEvent | Message>
+      {...listProps}
+      query={query}
+      data={query.data}
+      keyExtractor={item => item.id}
+      getItemType={() => section}
+      renderItem={renderItem}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
           <TeacherIdentity teacher={teacher} />
-          {teacher.following && <RecentMessages teacherId={teacher.id} />}
-          <SectionHeader title="Upcoming events" />
-        </Stack>
+          <Stack gutter>
+            <SegmentedControl
+              label="From this teacher"
+              options={SECTION_OPTIONS}
+              value={section}
+              onChange={setSection}
+            />
+          </Stack>
+        </View>
       }
-      empty={<NoUpcomingEvents following={teacher.following} />}
-      onRefresh={onRefresh}
+      skeleton={section === 'events' ? <EventRowSkeleton /> : <MessageCardSkeleton />}
+      empty={<TeacherEmptyCard section={section} following={teacher.following} />}
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: spacing.sm, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  content: { ...listContentStyle, paddingTop: 0 },
+  header: { marginHorizontal: -spacing.gutter, paddingBottom: spacing.md },
+});

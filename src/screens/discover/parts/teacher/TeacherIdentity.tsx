@@ -1,52 +1,61 @@
 import type { Teacher } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Avatar,
-  Card,
   FactRow,
   Skeleton,
   SkeletonGroup,
   Stack,
   Text,
 } from '../../../../components/common';
+import { CoverPanel } from '../../../../components/covers/CoverPanel';
+import { DrawnCover } from '../../../../components/events/cover/DrawnCover';
 import { EventRowSkeleton } from '../../../../components/events/EventRow';
 import { StyleTagList } from '../../../../components/styles/StyleTag';
 import { useOptimisticTeacher } from '../../../../hooks/data/useFollows';
-import { spacing } from '../../../../theme';
+import { createThemedStyles } from '../../../../theme';
 import { formatTeacherName } from '../../../../utils/names';
 import { formatCount } from '../../../../utils/numbers';
+import { TeacherBio } from './TeacherBio';
 
-const AVATAR_SIZE = 96;
+export const TEACHER_COVER_HEIGHT = 156;
+
+const AVATAR_SIZE = 88;
 
 export function TeacherIdentity({ teacher }: { teacher: Teacher }): ReactElement {
+  const styles = useStyles();
   const { followerCount } = useOptimisticTeacher(teacher);
   const name = formatTeacherName(teacher);
   return (
-    <Stack gap="lg">
-      <Stack align="center">
-        <Avatar name={name} photoUrl={teacher.photoUrl} size={AVATAR_SIZE} />
-        <Stack gap="xs" style={styles.texts}>
-          <Text role="heading" variant="title" color="brand" align="center">
-            {name}
-          </Text>
-          <View style={styles.facts}>
-            <FactRow icon="map-marker-outline" text={teacher.primaryCity} />
-            <FactRow icon="account-heart-outline" text={formatCount(followerCount, 'follower')} />
+    <>
+      <View aria-hidden style={styles.cover}>
+        <DrawnCover yogaStyle={teacher.styles[0] ?? 'other'} seed={teacher.id} />
+      </View>
+      <CoverPanel>
+        <Stack gap="sm">
+          <View style={styles.avatarRing}>
+            <Avatar name={name} photoUrl={teacher.photoUrl} size={AVATAR_SIZE} />
           </View>
+          <Stack gap="xxs">
+            <Text role="heading" variant="title" color="brand" align="center">
+              {name}
+            </Text>
+            <View style={styles.facts}>
+              <FactRow icon="map-marker-outline" text={teacher.primaryCity} />
+              <FactRow icon="account-heart-outline" text={formatCount(followerCount, 'follower')} />
+            </View>
+          </Stack>
+          <StyleTagList yogaStyles={teacher.styles} centered />
+          {teacher.bio ? <TeacherBio bio={teacher.bio} /> : null}
         </Stack>
-      </Stack>
-      <StyleTagList yogaStyles={teacher.styles} maxCount={teacher.styles.length} centered />
-      {teacher.bio ? (
-        <Card>
-          <Text>{teacher.bio}</Text>
-        </Card>
-      ) : null}
-    </Stack>
+      </CoverPanel>
+    </>
   );
 }
 
 export function TeacherSkeleton(): ReactElement {
+  const styles = useStyles();
   return (
     <Stack gap="xl" style={styles.skeleton}>
       <SkeletonGroup>
@@ -61,13 +70,20 @@ export function TeacherSkeleton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  texts: { alignSelf: 'stretch' },
+const useStyles = createThemedStyles(({ palette, radii, spacing }) => ({
+  cover: { height: TEACHER_COVER_HEIGHT, overflow: 'hidden' },
+  avatarRing: {
+    alignSelf: 'center',
+    marginTop: -AVATAR_SIZE + spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: palette.canvas,
+  },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.gutter,
+    columnGap: spacing.xl,
   },
   skeleton: { padding: spacing.gutter },
-});
+}));
