@@ -2,6 +2,7 @@ import { RADIUS_OPTIONS_KM } from '@unfurl/contract';
 import { formatDistance } from '../../../utils/numbers';
 import { DEFAULT_FILTERS, listActiveFilters, type FilterChanges } from './filters';
 import type { SearchCriteria } from './queries';
+import { findTextFilter } from './textFilter';
 
 export type SearchChanges = FilterChanges & { text?: string };
 
@@ -46,6 +47,8 @@ export function listWideningOptions(criteria: SearchCriteria): WideningOption[] 
   const resetOptions = listResetOptions(criteria);
   const options = [...listRadiusOptions(criteria), ...resetOptions];
 
+  const textFilter = findTextFilter(text);
+  if (textFilter) options.unshift(textFilter);
   if (resetOptions.length > 1) {
     options.push({
       label: 'Clear filters',
@@ -69,5 +72,7 @@ export function listWideningOptions(criteria: SearchCriteria): WideningOption[] 
 export function findTeacherWideningOption(criteria: SearchCriteria): WideningOption | undefined {
   if (criteria.place && !criteria.text) return ANYWHERE_OPTION;
   const stylesOption = listResetOptions(criteria).find(option => 'styles' in option.changes);
-  return stylesOption ?? (criteria.text ? NO_TEXT_OPTION : undefined);
+  return (
+    findTextFilter(criteria.text) ?? stylesOption ?? (criteria.text ? NO_TEXT_OPTION : undefined)
+  );
 }

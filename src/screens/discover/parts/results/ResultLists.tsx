@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SegmentedControl, Stack } from '../../../../components/common';
+import { Chip, Row, SegmentedControl, Stack } from '../../../../components/common';
 import { useEventCount, useEventSearch, useTeacherSearch } from '../../../../hooks/data/useSearch';
 import { spacing } from '../../../../theme';
 import { buildEventQuery, buildTeacherQuery } from '../../search/queries';
+import { findTextFilter } from '../../search/textFilter';
 import type { ResultListView, SearchPartProps } from '../discoverView';
 import { PagedEventList, PagedTeacherList } from '../PagedLists';
 import { MatchingTeachers } from './MatchingTeachers';
@@ -32,6 +33,9 @@ export function ResultLists({
   const countQuery = useEventCount(buildEventQuery(criteria));
   const teachersQuery = useTeacherSearch(buildTeacherQuery(criteria));
   const scrollResetKey = JSON.stringify(criteria);
+  const hasResults = Boolean((view === 'events' ? eventsQuery : teachersQuery).data?.length);
+  // An empty list offers the same change as its main action.
+  const textFilter = hasResults ? findTextFilter(criteria.text) : undefined;
 
   const segments = [
     {
@@ -48,6 +52,15 @@ export function ResultLists({
     <>
       {showsRecentSearches && criteria.text === '' && (
         <RecentSearchList onSelect={text => onChange({ text })} />
+      )}
+      {textFilter && (
+        <Row style={styles.textFilter}>
+          <Chip
+            icon="tune-variant"
+            label={textFilter.label}
+            onPress={() => onChange(textFilter.changes)}
+          />
+        </Row>
       )}
       {view === 'events' && criteria.text !== '' && <MatchingTeachers criteria={criteria} />}
     </>
@@ -78,4 +91,7 @@ export function ResultLists({
   );
 }
 
-const styles = StyleSheet.create({ segments: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  segments: { paddingVertical: spacing.xs },
+  textFilter: { paddingBottom: spacing.md },
+});
