@@ -8,6 +8,7 @@ import type { DevContext } from '../devContext.ts';
 import { createSampleDraft, publishSampleEvent, type Attendees } from './createEvents.ts';
 import { createNamedUser, createSampleStudent, createSampleTeacher } from './createPeople.ts';
 import sampleEvents from './events.json' with { type: 'json' };
+import { importSampleTowns } from './importSampleTowns.ts';
 import { MESSAGES } from './messages.ts';
 import { FOLLOWED_TEACHER_KEYS, OTHER_STUDENT_NAMES, TEACHERS, type TeacherKey } from './people.ts';
 import { SAMPLE_TIME_ZONE } from './venues.ts';
@@ -50,6 +51,7 @@ async function createTeacherWithContent(
 }
 
 async function createSamples(context: DevContext): Promise<void> {
+  await importSampleTowns(context.db);
   const attendees = {
     sampleStudentId: await createSampleStudent(context),
     otherStudentIds: await pMap(OTHER_STUDENT_NAMES, name => createNamedUser(context, name)),
