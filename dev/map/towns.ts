@@ -1,5 +1,5 @@
 import type { NamedPoint } from '@unfurl/contract';
-import { readFile } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { projectDistance, projectPoint, type WorldPoint } from './projection.ts';
@@ -27,6 +27,9 @@ function parseTown(line: string): Town {
 
 /** Reads the GeoNames towns, most populous first. */
 export async function loadTowns(): Promise<Town[]> {
-  const lines = (await readFile(TOWNS_PATH, 'utf8')).trimEnd().split('\n');
-  return lines.map(parseTown).sort((first, second) => second.population - first.population);
+  const file = await open(TOWNS_PATH);
+  const towns: Town[] = [];
+  // Parsing in chunks lets the API, which shares this process, keep responding.
+  for await (const line of file.readLines()) towns.push(parseTown(line));
+  return towns.sort((first, second) => second.population - first.population);
 }

@@ -4,7 +4,8 @@
   position: absolute;
   inset: 0;
   z-index: 0;
-  background: light-dark(#e9f1e3, #1c2a2b);
+  /* The land colour of the tiles, so that a tile that is still loading leaves no band. */
+  background: light-dark(#e4efdc, #1f2f2f);
 }
 
 .map[data-interactive='false'],
