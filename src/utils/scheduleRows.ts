@@ -37,7 +37,7 @@ function listSectionDates(event: YogaEvent, now: Date, selectedDate: string | nu
   const date = hasEventStarted(event, now) ? toCalendarDate(now) : getEventDate(event);
   const coversSelection =
     selectedDate !== null && selectedDate > date && listEventDates(event).includes(selectedDate);
-  return coversSelection ? [date, selectedDate] : [date];
+  return coversSelection && event.status !== 'cancelled' ? [date, selectedDate] : [date];
 }
 
 /** A retreat in progress is skipped, or it would hide every class until its last day. */

@@ -16,7 +16,7 @@ const TAB_ROUTES = [
 ];
 
 const STACK_ROUTES = [
-  ['Teacher', { teacherId: 'teacher' }, 'Recent messages'],
+  ['Teacher', { teacherId: 'teacher' }, 'Messages'],
   ['Following', undefined, 'Unfollow'],
   ['Event', { eventId: 'open' }, 'Other dates'],
   ['Event', { eventId: 'booked' }, 'You’re going'],

@@ -59,6 +59,12 @@ test('a selected day within a retreat lists the retreat', () => {
   expect(describeRows(rows).slice(2)).toEqual(['heading 2027-03-05', 'event retreat']);
 });
 
+test('a selected day within a cancelled retreat is empty', () => {
+  const rows = buildUpcomingRows([{ ...retreat, status: 'cancelled' }], NOW, '2027-03-05');
+
+  expect(describeRows(rows).slice(2)).toEqual(['heading 2027-03-05', 'emptyDay 2027-03-05']);
+});
+
 test('the day number of a retreat follows the venue, not the phone', () => {
   vi.stubEnv('TZ', 'Pacific/Honolulu');
 

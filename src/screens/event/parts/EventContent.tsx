@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Card, Section, Stack, Text } from '../../../components/common';
 import { CancellationNote } from '../../../components/events/CancellationNote';
 import { BookingCard } from './BookingCard';
@@ -9,10 +9,38 @@ import type { EventPartProps } from './eventPartProps';
 import { SeriesDates } from './SeriesDates';
 import { VenueSection } from './VenueSection';
 
+function EventSections({ event, state, now }: EventPartProps): ReactElement {
+  return (
+    <>
+      {event.description !== '' && (
+        <Section title="About" gap="sm">
+          <Text selectable>{event.description}</Text>
+        </Section>
+      )}
+      {event.seriesId !== null && (
+        <SeriesDates seriesId={event.seriesId} currentEventId={event.id} now={now} />
+      )}
+      {state !== 'cancelled' && (
+        <VenueSection
+          event={event}
+          showsAttendButton={state !== 'cancellable' && state !== 'booked' && state !== 'ended'}
+        />
+      )}
+      {state === 'reserve' && (
+        <Card variant="outlined">
+          <CancellationNote event={event} now={now} />
+        </Card>
+      )}
+    </>
+  );
+}
+
 export function EventContent(props: EventPartProps): ReactElement {
   const { event, state, now } = props;
   const booking = state === 'cancellable' || state === 'booked' ? event.myBooking : null;
   const bookingCard = booking && <BookingCard event={event} booking={booking} now={now} />;
+  // The map is slow to mount, so the sections below the first screenful come in a second render.
+  const showsSections = useDeferredValue(true, false);
 
   return (
     <>
@@ -24,22 +52,7 @@ export function EventContent(props: EventPartProps): ReactElement {
         <EventFacts event={event} now={now} />
         {state === 'cancellable' && bookingCard}
       </Stack>
-      {event.description !== '' && (
-        <Section title="About" gap="sm">
-          <Text selectable>{event.description}</Text>
-        </Section>
-      )}
-      {event.seriesId !== null && (
-        <SeriesDates seriesId={event.seriesId} currentEventId={event.id} now={now} />
-      )}
-      {state !== 'cancelled' && (
-        <VenueSection event={event} showsAttendButton={!booking && state !== 'ended'} />
-      )}
-      {state === 'reserve' && (
-        <Card variant="outlined">
-          <CancellationNote event={event} now={now} />
-        </Card>
-      )}
+      {showsSections && <EventSections {...props} />}
     </>
   );
 }

@@ -59,7 +59,7 @@ export function MonthSummary({ totals, pastEvents, now }: MonthSummaryProps): Re
   );
 }
 
-const DAY_BAR_WIDTH = 6;
+const DAY_BAR_WIDTH = 5;
 
 const useStyles = createThemedStyles(({ palette, radii, spacing }) => ({
   card: { marginHorizontal: spacing.gutter, marginTop: spacing.sm, marginBottom: spacing.xs },
