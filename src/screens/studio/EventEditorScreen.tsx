@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Page, Skeleton, SkeletonGroup, Stack, TopBar } from '../../components/common';
 import { QueryFallback } from '../../components/data/QueryFallback';
 import { useEvent } from '../../hooks/data/useEvent';
+import { useServerConfig } from '../../hooks/data/useServerConfig';
 import { useEventStats } from '../../hooks/data/useStudio';
 import { useNow } from '../../hooks/useNow';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -33,11 +34,13 @@ function EditorFallback({ title, query }: EditorFallbackProps): ReactElement {
 }
 
 function NewEventEditor(): ReactElement {
-  const initialValues = createNewEventValues({
+  const values = createNewEventValues({
     today: toCalendarDate(useNow()),
     timezone: getDeviceTimeZone(),
     teacherStyles: useCurrentUser().teacher?.styles ?? [],
   });
+  const isFreeOnly = useServerConfig().data?.paymentsEnabled === false;
+  const initialValues = isFreeOnly ? { ...values, price: '0' } : values;
   return <EventForm title="New event" event={null} initialValues={initialValues} />;
 }
 

@@ -7,19 +7,21 @@ import { ShareButton } from '../../components/sharing/ShareButton';
 import { useShareLink, type ShareTarget } from '../../components/sharing/useShareLink';
 import { PersonRow, PersonRowSkeleton } from '../../components/teachers/PersonRow';
 import { useFollowers, useStudioSummary } from '../../hooks/data/useStudio';
-import { useNow } from '../../hooks/useNow';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { formatDate, toCalendarDate } from '../../utils/calendarDates';
+import { formatCalendarDate, toCalendarDate } from '../../utils/calendarDates';
 import { formatPersonName } from '../../utils/names';
 import { formatCount } from '../../utils/numbers';
 import { joinParts } from '../../utils/text';
 import { GroupedListItem } from './parts/GroupedListItem';
 
-function FollowerRow({ follower, now }: { follower: Follower; now: Date }): ReactElement {
+function FollowerRow({ follower }: { follower: Follower }): ReactElement {
   const navigation = useStackNavigation();
   const name = formatPersonName(follower);
-  const followDate = formatDate(toCalendarDate(new Date(follower.followedAt)), now);
+  const followDate = formatCalendarDate(
+    toCalendarDate(new Date(follower.followedAt)),
+    'd MMM yyyy',
+  );
   const openProfile = (): void => navigation.navigate('Teacher', { teacherId: follower.id });
   return (
     <PersonRow
@@ -34,7 +36,6 @@ function FollowerRow({ follower, now }: { follower: Follower; now: Date }): Reac
 
 export function FollowersScreen(): ReactElement {
   const user = useCurrentUser();
-  const now = useNow();
   const query = useFollowers();
   const { data: summary } = useStudioSummary();
   const shareLink = useShareLink();
@@ -60,7 +61,7 @@ export function FollowersScreen(): ReactElement {
         keyExtractor={follower => follower.id}
         renderItem={({ item, index }) => (
           <GroupedListItem index={index} itemCount={followers.length}>
-            <FollowerRow follower={item} now={now} />
+            <FollowerRow follower={item} />
           </GroupedListItem>
         )}
         ItemSeparatorComponent={null}

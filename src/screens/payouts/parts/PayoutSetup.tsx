@@ -36,7 +36,6 @@ export function PayoutSetup({ account, country, onCountryChange }: PayoutSetupPr
         label="Country"
         icon="earth"
         hint="Where you run your business. It can’t change once you’ve sent your details."
-        searchable
         options={account.countries.map(({ code, name }) => ({ value: code, label: name }))}
         value={country}
         onChange={onCountryChange}

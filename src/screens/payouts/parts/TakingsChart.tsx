@@ -61,6 +61,12 @@ export function TakingsChart({ months, selectedMonth, onSelect }: TakingsChartPr
 const useStyles = createThemedStyles(({ palette, radii, sizes, spacing }) => ({
   columns: { flexGrow: 1, gap: spacing.sm },
   column: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm, width: sizes.touchTarget },
-  bar: { minHeight: spacing.xs, borderRadius: radii.small, backgroundColor: palette.brandWash },
+  bar: {
+    minHeight: spacing.xs,
+    borderWidth: 1,
+    borderColor: palette.brand,
+    borderRadius: radii.small,
+    backgroundColor: palette.brandWash,
+  },
   selectedBar: { backgroundColor: palette.brand },
 }));

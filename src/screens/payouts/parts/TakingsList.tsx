@@ -17,7 +17,7 @@ export function TakingsList({ showsEmptyState }: TakingsListProps): ReactElement
   if (!showsEmptyState && !takingsQuery.data?.length) return null;
 
   return (
-    <Section title="Takings" subtitle="By the month of each event, before card fees.">
+    <Section title="Takings" subtitle="By event month, before card fees.">
       <QueryView query={takingsQuery} skeleton={<PayoutCardSkeleton count={2} />}>
         {items =>
           items.length > 0 ? (

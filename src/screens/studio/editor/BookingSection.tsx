@@ -40,7 +40,7 @@ export function BookingSection({ limits }: { limits: EditLimits }): ReactElement
   function getPriceHint(): string {
     if (hasBookings) return 'The price and currency are fixed because people have booked.';
     if (config?.paymentsEnabled === false)
-      return 'Payments are not set up on this server, so enter 0.';
+      return 'Payments are not set up on this server, so events are free.';
     return describeTypedPrice(price, currency);
   }
 
@@ -66,7 +66,6 @@ export function BookingSection({ limits }: { limits: EditLimits }): ReactElement
             label="Currency"
             icon="cash"
             options={CURRENCY_OPTIONS}
-            searchable
             disabled={hasBookings}
             onChange={code => setFieldValues(form, { currency: code, isCurrencyChosen: true })}
           />

@@ -64,7 +64,6 @@ export function TimeZoneField({ disabled }: { disabled: boolean }): ReactElement
             icon="earth"
             placeholder={formatZoneName(timezone)}
             options={options}
-            searchable
             disabled={disabled}
             onChange={chooseZone}
           />
