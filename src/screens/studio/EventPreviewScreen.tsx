@@ -1,4 +1,3 @@
-import type { YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { Button, FactRow, Page, Row, TopBar } from '../../components/common';
 import { QueryFallback } from '../../components/data/QueryFallback';

@@ -34,10 +34,7 @@ function EmptyRegistrations({ isFiltered }: { isFiltered: boolean }): ReactEleme
   );
 }
 
-export function RegistrationsScreen({
-  navigation,
-  route,
-}: StackScreenProps<'Registrations'>): ReactElement {
+export function RegistrationsScreen({ route }: StackScreenProps<'Registrations'>): ReactElement {
   const { eventId } = route.params;
   const now = useNow();
   const isOffline = useIsOffline();
