@@ -12,11 +12,11 @@ const TAB_ROUTES = [
   ['Discover', undefined, 'Candlelit yin'],
   ['Schedule', undefined, 'Rooftop hatha'],
   ['Account', undefined, user.email],
-  ['Studio', undefined, 'Check people in'],
+  ['Studio', undefined, 'Next up'],
 ];
 
 const STACK_ROUTES = [
-  ['Teacher', { teacherId: 'teacher' }, 'Messages'],
+  ['Teacher', { teacherId: 'teacher' }, 'Candlelit yin'],
   ['Following', undefined, 'Unfollow'],
   ['Event', { eventId: 'open' }, 'Other dates'],
   ['Event', { eventId: 'booked' }, 'You’re going'],
