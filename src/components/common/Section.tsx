@@ -17,7 +17,7 @@ interface SectionProps extends SectionHeaderProps {
   children: ReactNode;
 }
 
-export function SectionHeader({ title, subtitle, action }: SectionHeaderProps): ReactElement {
+function SectionHeader({ title, subtitle, action }: SectionHeaderProps): ReactElement {
   return (
     <Row>
       <Stack fill gap="xxs">

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Stack } from './Layout';
 import { OptionRow } from './OptionRow';
 import type { Option, OptionValue } from './options';
@@ -19,8 +19,6 @@ interface SelectFieldProps<Value extends OptionValue> extends Omit<
   options: readonly SelectOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
-  /** Opens a full-height, virtualised list with a search field. */
-  searchable?: boolean;
 }
 
 function matchesQuery(
@@ -34,11 +32,11 @@ function matchesQuery(
     .every(word => text.includes(word));
 }
 
+/** Opens a full-height, virtualised list of `options` with a search field. */
 export function SelectField<Value extends OptionValue>({
   options,
   value,
   onChange,
-  searchable = true,
   ...pickerProps
 }: SelectFieldProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -70,37 +68,29 @@ export function SelectField<Value extends OptionValue>({
       <Sheet
         visible={isOpen}
         title={pickerProps.label}
-        fullHeight={searchable}
-        scroll={!searchable}
+        fullHeight
+        scroll={false}
         onClose={() => setIsOpen(false)}
         onClosed={() => setQuery('')}
       >
-        {searchable ? (
-          <Stack fill gutter>
-            <SearchField label="Search" value={query} onChangeText={setQuery} />
-            <FlashList
-              // A new query starts at the top of its matches.
-              key={query}
-              data={findMatches()}
-              keyExtractor={option => String(option.value)}
-              renderItem={({ item }) => renderOption(item)}
-              keyboardShouldPersistTaps="handled"
-              ListEmptyComponent={
-                <EmptyView
-                  icon="magnify"
-                  title="Nothing matches"
-                  message="Check the spelling, or try a shorter word."
-                />
-              }
-            />
-          </Stack>
-        ) : (
-          <Stack gap="none" role="radiogroup">
-            {options.map(option => (
-              <Fragment key={String(option.value)}>{renderOption(option)}</Fragment>
-            ))}
-          </Stack>
-        )}
+        <Stack fill gutter>
+          <SearchField label="Search" value={query} onChangeText={setQuery} />
+          <FlashList
+            // A new query starts at the top of its matches.
+            key={query}
+            data={findMatches()}
+            keyExtractor={option => String(option.value)}
+            renderItem={({ item }) => renderOption(item)}
+            keyboardShouldPersistTaps="handled"
+            ListEmptyComponent={
+              <EmptyView
+                icon="magnify"
+                title="Nothing matches"
+                message="Check the spelling, or try a shorter word."
+              />
+            }
+          />
+        </Stack>
       </Sheet>
     </Stack>
   );

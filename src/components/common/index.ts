@@ -27,7 +27,7 @@ export { ProgressBar } from './ProgressBar';
 export { RadioCard } from './RadioCard';
 export { Rail } from './Rail';
 export { SearchField } from './SearchField';
-export { Section, SectionHeader } from './Section';
+export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectField } from './SelectField';
 export { Sheet } from './Sheet';
