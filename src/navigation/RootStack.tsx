@@ -13,6 +13,7 @@ import { PayScreen } from '../screens/checkout/PayScreen';
 import { ReservedScreen } from '../screens/checkout/ReservedScreen';
 import { FollowingScreen } from '../screens/discover/FollowingScreen';
 import { TeacherScreen } from '../screens/discover/TeacherScreen';
+import { EventPreviewScreen } from '../screens/event/EventPreviewScreen';
 import { EventScreen } from '../screens/event/EventScreen';
 import { ComposerScreen } from '../screens/feed/ComposerScreen';
 import { MessageScreen } from '../screens/feed/MessageScreen';
@@ -21,7 +22,6 @@ import { PayoutOnboardingScreen } from '../screens/payouts/PayoutOnboardingScree
 import { PayoutsScreen } from '../screens/payouts/PayoutsScreen';
 import { ScheduleSettingsScreen } from '../screens/schedule/ScheduleSettingsScreen';
 import { EventEditorScreen } from '../screens/studio/EventEditorScreen';
-import { EventPreviewScreen } from '../screens/studio/EventPreviewScreen';
 import { FollowersScreen } from '../screens/studio/FollowersScreen';
 import { ManageEventScreen } from '../screens/studio/ManageEventScreen';
 import { RegistrationsScreen } from '../screens/studio/RegistrationsScreen';

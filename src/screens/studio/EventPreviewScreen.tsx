@@ -1,1 +1,0 @@
-export { EventPreviewScreen } from '../event/EventPreviewScreen';
