@@ -3,7 +3,7 @@ import { StartupError } from '../server/src/settings.ts';
 import { DEV_SERVER_URL, startDevServer } from './devServer.ts';
 import { startPreviewServer } from './previewServer.ts';
 import { SAMPLE_STUDENT, SAMPLE_TEACHER } from './samples/people.ts';
-import { createSampleLink } from './samples/sampleLogins.ts';
+import { createSampleSession } from './samples/sampleLogins.ts';
 
 await runMain(async () => {
   // Listening from the start lets a Ctrl-C wait for the sample data to be complete.
@@ -17,13 +17,15 @@ await runMain(async () => {
     },
   );
   const server = await startDevServer({ withSamples: true });
+  const student = await createSampleSession(server.context, SAMPLE_STUDENT);
+  const teacher = await createSampleSession(server.context, SAMPLE_TEACHER);
 
   console.log(`
 Unfurl is running at ${preview.url}
 Sign in with any e-mail address: its code is printed here. Or open it as
 
-  a student (${SAMPLE_STUDENT.name})  ${await createSampleLink(server.context, preview.url, SAMPLE_STUDENT)}
-  a teacher (${SAMPLE_TEACHER.name})    ${await createSampleLink(server.context, preview.url, SAMPLE_TEACHER)}
+  a student (${SAMPLE_STUDENT.name})  ${preview.url}/#token=${student.token}
+  a teacher (${SAMPLE_TEACHER.name})    ${preview.url}/#token=${teacher.token}
 `);
 
   await shutdownSignal;

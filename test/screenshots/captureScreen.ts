@@ -2,7 +2,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { expectAccessible, waitForStableRender } from '../browser/support/accessibility.ts';
 
-const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../build/screenshots');
+export const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../build/screenshots');
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 640 },

@@ -1,8 +1,7 @@
-import { getSampleEmail } from '../../dev/samples/createPeople.ts';
 import { createSamplesIfMissing } from '../../dev/samples/createSamples.ts';
 import { SAMPLE_STUDENT } from '../../dev/samples/people.ts';
+import { createSampleSession } from '../../dev/samples/sampleLogins.ts';
 import { SAMPLE_TIME_ZONE } from '../../dev/samples/venues.ts';
-import { createSession, findOrCreateUser } from '../../server/src/features/auth/sessions.ts';
 import {
   clickButton,
   getMapPins,
@@ -20,8 +19,7 @@ test.use({ timezoneId: SAMPLE_TIME_ZONE, locale: 'en-US' });
 
 async function openSampleDiscover(server, openApp) {
   await createSamplesIfMissing(server.context);
-  const userId = await findOrCreateUser(server.context, getSampleEmail(SAMPLE_STUDENT.name));
-  return openDiscover(openApp, await createSession(server.context, userId));
+  return openDiscover(openApp, await createSampleSession(server.context, SAMPLE_STUDENT));
 }
 
 function waitForButton(page, name) {
