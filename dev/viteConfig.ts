@@ -49,7 +49,8 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
     plugins: [createWorkletsPlugin(), react(), createMapPlugin()],
     define: {
       global: 'globalThis',
-      __DEV__: JSON.stringify(mode === 'development'),
+      // When this is true, Expo opens sockets to a Metro server that the preview does not have.
+      __DEV__: 'false',
       'process.env.EXPO_OS': JSON.stringify('web'),
     },
     resolve: {

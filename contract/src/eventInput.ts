@@ -18,7 +18,7 @@ import { YOGA_STYLES } from './styles.ts';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 4000;
-export const MAX_CAPACITY = 500;
+const MAX_CAPACITY = 500;
 export const MAX_EVENT_DAYS = 30;
 export const MAX_SERIES_WEEKS = 26;
 export const MAX_CANCELLATION_NOTE_LENGTH = 500;

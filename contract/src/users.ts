@@ -5,7 +5,7 @@ import { photoUrlField } from './photos.ts';
 import { YOGA_STYLES, type YogaStyle } from './styles.ts';
 import type { TeacherProfile } from './teachers.ts';
 
-export const MAX_DISPLAY_NAME_LENGTH = 60;
+const MAX_DISPLAY_NAME_LENGTH = 60;
 
 /** What other users may know about a person. */
 export interface PersonSummary {

@@ -26,7 +26,7 @@ interface MessageCardProps {
   footer?: ReactNode;
 }
 
-export function MessagePhoto({ url }: { url: string }): ReactElement {
+function MessagePhoto({ url }: { url: string }): ReactElement {
   const { palette } = useTheme();
   return (
     <View

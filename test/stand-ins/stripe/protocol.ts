@@ -2,7 +2,7 @@ import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { randomBytes } from 'node:crypto';
 
 /** Becomes one of Stripe's JSON error responses. */
-export class StripeRefusal extends Error {
+class StripeRefusal extends Error {
   constructor(
     message: string,
     readonly details: { status?: number; code?: string; type?: string } = {},
