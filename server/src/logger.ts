@@ -12,5 +12,7 @@ function serializeError(error: Error & { code?: unknown }): object {
 }
 
 export function createLogger(level: string): Logger {
-  return pino({ level, serializers: { err: serializeError } }, pino.destination({ sync: false }));
+  // Buffering saves a system call per request. The buffer is also flushed on exit.
+  const destination = pino.destination({ sync: false, minLength: 4096, periodicFlush: 250 });
+  return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 interface QueuedCall<Input, Output> {
   input: Input;
   resolve: (output: Output) => void;
@@ -17,6 +19,8 @@ export function createBatcher<Input, Output>(
 
   async function drainQueue(queue: QueuedCall<Input, Output>[], key: string): Promise<void> {
     while (queue.length > 0) {
+      // Lets the other requests of this event loop iteration join the batch.
+      await setImmediate();
       const calls = queue.splice(0, MAX_BATCH_SIZE);
       try {
         const inputs = calls.map(call => call.input);
