@@ -8,7 +8,7 @@ export const MESSAGES: { author: TeacherKey; hoursAgo: number; text: string }[] 
   },
   {
     author: 'daniel',
-    hoursAgo: 20,
+    hoursAgo: 36,
     text: 'Handstand foundations filled up in a day, thank you! I am looking for a second date and will post it here first.',
   },
   {

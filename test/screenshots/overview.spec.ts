@@ -39,6 +39,7 @@ test("the README's strip of screens", async ({ server, openApp, openSecondApp })
   await createSamplesIfMissing(server.context);
 
   const page = await openApp(await createSampleSession(server.context, SAMPLE_STUDENT));
+  await page.getByRole('button', { name: 'Not now' }).click();
   const feed = await captureFramedScreen(page, /A thought for the week/);
   await openTab(page, 'Schedule');
   const schedule = await captureFramedScreen(page, 'Next up');

@@ -53,7 +53,7 @@ export function expectEventTitles(page, titles) {
 }
 
 export async function submitFilterSheet(page) {
-  await clickButton(page.getByRole('dialog'), /^(Show|Apply) /);
+  await clickButton(page.getByRole('dialog'), /^(Show|Apply|No matches) /);
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 

@@ -10,12 +10,15 @@ import { EmptyDayCard } from './EmptyDayCard';
 type ListProps = ComponentProps<typeof PagedListView<ScheduleRow>>;
 
 interface SectionedListProps extends Omit<ListProps, 'renderItem' | 'keyExtractor' | 'skeleton'> {
+  /** FlashList draws a sticky heading over a `ListHeaderComponent` that mounts after the rows. */
+  hasStickyHeadings?: boolean;
   renderHeading: (date: string) => ReactElement;
   renderEvent: (row: ScheduleEventRow) => ReactElement;
 }
 
-/** A paged list with sticky headings. Rows carry the gutter, so that a heading spans the screen. */
+/** A paged list with headings. Rows carry the gutter, so that a heading spans the screen. */
 export function SectionedList({
+  hasStickyHeadings = false,
   renderHeading,
   renderEvent,
   ...listProps
@@ -31,7 +34,7 @@ export function SectionedList({
       {...listProps}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={null}
-      stickyHeaderIndices={headingIndices}
+      stickyHeaderIndices={hasStickyHeadings ? headingIndices : undefined}
       keyExtractor={row => row.key}
       getItemType={row => row.kind}
       renderItem={({ item: row, target }) =>

@@ -54,6 +54,7 @@ export function UpcomingView({
         />
       )}
       <SectionedList
+        hasStickyHeadings
         {...listProps}
         query={query}
         data={rows}
