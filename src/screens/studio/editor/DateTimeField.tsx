@@ -88,12 +88,17 @@ export function DateTimeField({
 }: DateTimeFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const now = useNow();
-  const [openMode, setOpenMode] = useState<PickerMode | null>(null);
+  const [picker, setPicker] = useState<{ mode: PickerMode; key: number } | null>(null);
   const textByMode = { date: formatDate(getWallDate(value), now), time: formatClockTime(value) };
 
   function openPicker(mode: PickerMode): void {
     Keyboard.dismiss();
-    setOpenMode(mode);
+    setPicker({ mode, key: (picker?.key ?? 0) + 1 });
+  }
+
+  // A sheet reports its closing late, when the next picker may already be open.
+  function clearPicker(): void {
+    setPicker(current => (current === picker ? null : current));
   }
 
   return (
@@ -120,15 +125,15 @@ export function DateTimeField({
           ))}
         </Row>
       </Field>
-      {openMode && (
+      {picker && (
         <WallTimePicker
-          key={openMode}
-          label={`${fieldTexts.label} ${openMode}`}
-          mode={openMode}
+          key={picker.key}
+          label={`${fieldTexts.label} ${picker.mode}`}
+          mode={picker.mode}
           value={value}
           minDate={minDate}
           onChange={onChange}
-          onClosed={() => setOpenMode(null)}
+          onClosed={clearPicker}
         />
       )}
     </>
