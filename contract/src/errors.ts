@@ -38,6 +38,8 @@ export interface Blocker {
   eventId: string;
   eventTitle: string;
   eventStartLocal: string;
+  /** How many dates of a teacher's weekly series it stands for. The event is the earliest of them. */
+  dateCount: number;
   refundId: string | null;
   /** Tells the user how to clear it. */
   message: string;

@@ -29,6 +29,14 @@ async function createOpenRefund() {
   return { ...scenario, refund };
 }
 
+/** Publishes a paid series of three dates, of which the student books the last two. */
+async function createBookedSeries() {
+  const scenario = await createPaidScenario(server, { repeatWeeklyUntil: '2027-03-18' });
+  const [, ...bookedDates] = (await getBody(scenario.teacher.get('/studio/events'))).items;
+  for (const date of bookedDates) await reservePaidSeat(scenario.student, date);
+  return { ...scenario, bookedDates };
+}
+
 test('a future paid booking blocks deletion, and the refusal says how to clear it', async () => {
   const { student, event } = await createPaidScenario(server);
   await reservePaidSeat(student, event);
@@ -104,6 +112,27 @@ test('a published event with a free booking blocks its teacher', async () => {
   await reserveSeat(await createUser(server), event);
 
   await expectBlockedBy(teacher, { kind: 'published_event', eventId: event.id });
+});
+
+test('the booked dates of a series are one blocker for the teacher', async () => {
+  const { teacher, bookedDates } = await createBookedSeries();
+
+  await expectBlockedBy(teacher, { eventId: bookedDates[0].id, dateCount: 2 });
+});
+
+test('the open refunds of a cancelled series are one blocker for the teacher', async () => {
+  const { teacher, event } = await createBookedSeries();
+  await getBody(teacher.post(`/events/${event.id}/cancel`, { scope: 'following' }));
+
+  await expectBlockedBy(teacher, { kind: 'outgoing_refund', dateCount: 2 });
+});
+
+test('each paid date of a series is its own blocker for the student', async () => {
+  const { student, bookedDates } = await createBookedSeries();
+
+  const { blockers } = await getBody(student.get('/me/deletion-blockers'));
+
+  expect(blockers).toMatchObject(bookedDates.map(date => ({ eventId: date.id, dateCount: 1 })));
 });
 
 test('the blockers that are listed beforehand are those of the refusal', async () => {

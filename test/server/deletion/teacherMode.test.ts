@@ -42,6 +42,28 @@ test('a published event keeps teacher mode on, even without bookings', async () 
   expect((await teacher.get('/me')).body.isTeacher).toBe(true);
 });
 
+test('a weekly series is one blocker, at its next date', async () => {
+  const teacher = await createTeacher(server);
+  const firstDate = await createEvent(teacher, { repeatWeeklyUntil: '2027-03-25' });
+  server.clock.setTime(firstDate.endAt);
+
+  const { body } = await teacher.delete('/me/teacher');
+
+  expect(body.error.blockers).toMatchObject([
+    { eventStartLocal: '2027-03-11T10:00', dateCount: 3 },
+  ]);
+});
+
+test('events outside a series are separate blockers', async () => {
+  const teacher = await createTeacher(server);
+  await createEvent(teacher);
+  await createEvent(teacher);
+
+  const { body } = await teacher.delete('/me/teacher');
+
+  expect(body.error.blockers).toMatchObject([{ dateCount: 1 }, { dateCount: 1 }]);
+});
+
 test('an event that has ended does not keep teacher mode on', async () => {
   const teacher = await createTeacher(server);
   server.clock.setTime((await createEvent(teacher)).endAt);

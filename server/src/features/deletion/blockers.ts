@@ -4,6 +4,7 @@ import type { Queryable } from '../../db/database.ts';
 import type { Viewer } from '../../views/viewer.ts';
 
 const MAX_BLOCKER_COUNT = 100;
+const TEACHER_KINDS: BlockerKind[] = ['published_event', 'outgoing_refund'];
 
 const MESSAGES: Record<BlockerKind, string> = {
   paid_booking: 'Cancel for a refund if there’s still time, or wait until the event starts.',
@@ -11,7 +12,7 @@ const MESSAGES: Record<BlockerKind, string> = {
   incoming_refund: 'Wait for your refund to go through, or choose to stop waiting.',
   outgoing_refund:
     'Wait for each refund to go through. If one failed, retry it or record that you repaid it.',
-  published_event: 'Cancel each event, or wait until it has ended.',
+  published_event: 'Cancel each event or weekly series, or wait until it has ended.',
 };
 
 // Each `select…` function below returns rows of (kind, event id, refund id).
@@ -53,13 +54,25 @@ function selectPublishedEvents({ userId, now }: Viewer, options: { onlyBooked: b
       ${options.onlyBooked ? sql`AND count_seats_left(seats, ${now}) < seats.capacity` : empty}`;
 }
 
+/**
+ * A teacher manages a weekly series as a whole, so its dates are one blocker. A student books and
+ * cancels each date separately.
+ */
 async function listBlockers(db: Queryable, selections: Sql[]): Promise<Blocker[]> {
   const rows = await db.query<Omit<Blocker, 'message'>>(sql`
-    SELECT blocker.kind, blocker.refund_id AS "refundId", event.id AS "eventId",
-      event.title AS "eventTitle", event.start_local AS "eventStartLocal"
-    FROM (${join(selections, ' UNION ALL ')}) blocker (kind, event_id, refund_id)
-    JOIN events event ON event.id = blocker.event_id
-    ORDER BY event.start_at, event.id, blocker.kind LIMIT ${MAX_BLOCKER_COUNT}`);
+    SELECT kind, refund_id AS "refundId", event_id AS "eventId", title AS "eventTitle",
+      start_local AS "eventStartLocal", date_count::int AS "dateCount"
+    FROM (
+      SELECT blocker.*, event.title, event.start_local, event.start_at,
+        count(*) OVER dates AS date_count,
+        row_number() OVER (dates ORDER BY event.start_at, event.id) AS date_number
+      FROM (${join(selections, ' UNION ALL ')}) blocker (kind, event_id, refund_id)
+      JOIN events event ON event.id = blocker.event_id
+      WINDOW dates AS (PARTITION BY kind, refund_id, coalesce(
+        CASE WHEN kind = ANY (${TEACHER_KINDS}) THEN event.series_id END, event.id
+      ))
+    ) blocking_date
+    WHERE date_number = 1 ORDER BY start_at, event_id, kind LIMIT ${MAX_BLOCKER_COUNT}`);
   return rows.map(row => ({ ...row, message: MESSAGES[row.kind] }));
 }
 
