@@ -26,8 +26,8 @@ export type BookingEndReason =
   | 'provider_unavailable';
 
 /**
- * `pending`, `delayed` and `failed` are open: the student is still owed money. `repaid` means the
- * teacher repaid it another way, `waived` that the student stopped waiting for it, and `disputed`
+ * `pending`, `delayed` and `failed` are open: the student is still owed money. `repaid` means that
+ * it was repaid another way, `waived` that the student stopped waiting for it, and `disputed`
  * that the card issuer decides.
  */
 export type RefundStatus =

@@ -121,6 +121,8 @@ describe('the command line', () => {
     [['remove-event', UNKNOWN_ID], 'There is no event'],
     [['remove-message', UNKNOWN_ID], 'There is no message'],
     [['close-report', UNKNOWN_ID], 'There is no report'],
+    [['retry-refund', UNKNOWN_ID], 'There is no refund'],
+    [['mark-repaid', UNKNOWN_ID], 'There is no refund'],
     [['suspend', 'nobody@example.com'], 'There is no account'],
   ])('the arguments %j fail with "%s"', async (args, message) => {
     await expect(runModeration(server, ...args)).rejects.toThrow(message);

@@ -3,10 +3,13 @@ import type { ServerContext } from '../../context.ts';
 import type { Feature } from '../../feature.ts';
 import { parseInput } from '../../http/parseInput.ts';
 import { defineRoute, getIdParam } from '../../http/route.ts';
-import { handleJob } from '../../jobs/job.ts';
+import { definePeriodicJob, handleJob } from '../../jobs/job.ts';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks.ts';
 import { createReport } from './createReport.ts';
 import { reportCreatedJob, sendReportMail } from './reportMail.ts';
+import { sendStuckRefundReminder } from './stuckRefunds.ts';
+
+const EVERY_DAY = '0 8 * * *';
 
 export function createSafetyFeature(context: ServerContext): Feature {
   return {
@@ -27,6 +30,12 @@ export function createSafetyFeature(context: ServerContext): Feature {
     jobs: [
       {
         ...handleJob(reportCreatedJob, ({ reportId }) => sendReportMail(context, reportId)),
+        isSlow: true,
+      },
+      {
+        ...definePeriodicJob('send_stuck_refund_reminder', EVERY_DAY, () =>
+          sendStuckRefundReminder(context),
+        ),
         isSlow: true,
       },
     ],

@@ -33,7 +33,7 @@ export function describeRefund(refund: Refund): RefundText {
     case 'repaid':
       return {
         heading: 'Refund settled',
-        sentence: `Your teacher has recorded that ${amount} was repaid to you another way.`,
+        sentence: `We have recorded that ${amount} was repaid to you another way.`,
       };
     case 'disputed':
       return {
