@@ -1,6 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { beforeEach, expect, test } from 'vitest';
 import { createEvent, createTeacher, createUser, reserveSeat } from '../../support/factories.ts';
+import { createPaidScenario, payForBooking } from '../../support/payments.ts';
 import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const server = setUpTestServer();
@@ -16,6 +17,14 @@ async function addAttendee(displayName) {
   const student = await createUser(server, { displayName });
   server.clock.advanceBy({ minutes: 1 });
   return { student, booking: await reserveSeat(student, event) };
+}
+
+async function createExpiredHold() {
+  const scenario = await createPaidScenario(server);
+  ({ teacher, event } = scenario);
+  const hold = await reserveSeat(scenario.student, event);
+  server.clock.advanceBy({ minutes: 16 });
+  return hold;
 }
 
 async function listRegistrations(query = {}) {
@@ -34,6 +43,21 @@ test('registrations list each booking with its status', async () => {
     { student: { displayName: 'Ana' }, status: 'confirmed' },
     { student: { displayName: 'Ben' }, status: 'cancelled' },
   ]);
+});
+
+test('an expired hold is not listed', async () => {
+  await createExpiredHold();
+  await server.runPeriodicJobs();
+  expect(await listRegistrations()).toEqual([]);
+});
+
+test('a late payment whose refund failed is listed', async ({ onTestFinished }) => {
+  const hold = await createExpiredHold();
+  await server.payments.setFaults({ refundStatus: 'failed' });
+  onTestFinished(() => server.payments.setFaults({}));
+  await payForBooking(hold);
+  await server.runJobs();
+  expect(await listRegistrations()).toMatchObject([{ id: hold.id, refund: { status: 'failed' } }]);
 });
 
 test('a name search ignores case, accents and word order', async () => {

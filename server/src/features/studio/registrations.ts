@@ -15,7 +15,10 @@ import { selectPersonJson } from '../../views/personJson.ts';
 import type { Viewer } from '../../views/viewer.ts';
 import { listOwnEventIds } from '../events/eventRows.ts';
 
-/** Lists bookings in the order they were made. Holds that never became a booking are omitted. */
+/**
+ * Lists bookings in the order they were made. A hold that never became a booking is listed only
+ * while the refund of its late payment is open, because the teacher settles refunds from this list.
+ */
 export async function listRegistrations(
   db: Queryable,
   viewer: Viewer,
@@ -39,7 +42,8 @@ export async function listRegistrations(
       'checkedIn', booking.status = 'confirmed' AND booking.checked_in_at IS NOT NULL
     )::text AS json
     FROM bookings booking LEFT JOIN users student ON student.id = booking.student_id
-    WHERE booking.event_id = ${eventId} AND booking.status <> 'failed'
+    WHERE booking.event_id = ${eventId}
+      AND (booking.status <> 'failed' OR (SELECT is_open FROM refunds WHERE booking_id = booking.id))
       AND (booking.status <> 'pending_payment' OR booking.hold_expires_at > ${viewer.now})
       ${q ? nameFilter : empty} ${keyset.filter}
     ORDER BY ${keyset.order} LIMIT ${limit + 1}`);
