@@ -26,7 +26,7 @@ export interface EventTimes {
   /** The wall time in `timezone`, such as `2027-03-16T20:30`. */
   startLocal: string;
   endLocal: string;
-  /** Names `timezone` for people, such as "New York time". */
+  /** Names `timezone` for people: after the venue's town ("Ubud time") or the zone ("Bali time"). */
   zoneLabel: string;
 }
 

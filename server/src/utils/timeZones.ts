@@ -38,15 +38,6 @@ export function listTimeZones(): string[] {
   return [...new Set([...Intl.supportedValuesOf('timeZone').map(applyCurrentCityName), 'UTC'])];
 }
 
-/** Returns "New York time" for `America/New_York`. */
-export function formatZoneLabel(zone: string): string {
-  // The sign in an Etc/GMT name is the opposite of the offset's.
-  const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/.exec(zone) ?? [];
-  if (hours) return `UTC${sign === '+' ? '-' : '+'}${hours}`;
-  if (!zone.includes('/')) return zone;
-  return `${zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ')} time`;
-}
-
 /** Returns the wall time in `zone`, such as `2027-03-16T20:30`. */
 export function formatWallTime(instant: Date, zone: string): string {
   const shifted = new Date(instant.getTime() + tzOffset(zone, instant) * millisecondsInMinute);

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   formatWallTime,
-  formatZoneLabel,
   getStartOfDate,
   listTimeZones,
   parseTimeZone,
   parseWallTime,
 } from '../../../server/src/utils/timeZones.ts';
+import { formatZoneLabel } from '../../../server/src/utils/zoneLabels.ts';
 
 test('parsing the wall time of an instant gives the first instant with that wall time', () => {
   const instants = fc
@@ -33,11 +33,19 @@ test('a day whose midnight is skipped starts at the clock change', () => {
 });
 
 test.each([
-  ['asia/kolkata', 'Kolkata time'],
-  ['Asia/Calcutta', 'Kolkata time'],
+  ['asia/kolkata', 'India time'],
+  ['Asia/Calcutta', 'India time'],
+  ['Europe/Kiev', 'Kyiv time'],
+  ['Asia/Makassar', 'Bali time'],
+  ['Pacific/Easter', 'Easter Island time'],
   ['US/Eastern', 'New York time'],
   ['Etc/GMT+5', 'UTC-5'],
   ['UTC', 'UTC'],
 ])('%s is labelled %s', (name, expectedLabel) => {
   expect(formatZoneLabel(parseTimeZone(name, 'timezone'))).toBe(expectedLabel);
+});
+
+test('no two zones share a label', () => {
+  const labels = listTimeZones().map(formatZoneLabel);
+  expect(new Set(labels).size).toBe(labels.length);
 });

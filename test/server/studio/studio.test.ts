@@ -92,7 +92,7 @@ test('the zone list uses current city names', async () => {
   const { body } = await teacher.get('/studio/time-zones');
   expect(body.items).toContainEqual({
     timezone: 'Asia/Kolkata',
-    zoneLabel: 'Kolkata time',
+    zoneLabel: 'India time',
     offsetMinutes: 330,
   });
 });

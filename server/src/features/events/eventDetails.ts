@@ -1,11 +1,11 @@
-import type { EventInput, EventTimes, GeoPoint, YogaEvent } from '@unfurl/contract';
+import type { EventInput, GeoPoint, YogaEvent } from '@unfurl/contract';
 import type { Queryable } from '../../db/database.ts';
 import { createFieldError } from '../../http/httpError.ts';
 import { resolvePhotoId } from '../photos/photoUrls.ts';
 import { findNearestTown } from '../places/findNearestTown.ts';
 import { geocodeAddress } from '../places/geocodeAddress.ts';
 import type { ActiveTeacher } from '../teachers/requireTeacher.ts';
-import { resolveEventTimes } from './eventTimes.ts';
+import { resolveEventTimes, type TimeDetails } from './eventTimes.ts';
 
 type LocationDetails = Pick<
   YogaEvent,
@@ -17,7 +17,7 @@ export interface EventDetails extends Pick<
   EventInput,
   'title' | 'type' | 'styles' | 'capacity' | 'description'
 > {
-  times: EventTimes;
+  times: TimeDetails;
   location: LocationDetails;
   price: Pick<YogaEvent, 'priceMinor' | 'currency'>;
   photoId: string | null;

@@ -5,6 +5,7 @@ import { lockEvents } from '../../db/locks.ts';
 import { createNotFoundError } from '../../http/httpError.ts';
 import type { Viewer } from '../../views/viewer.ts';
 import type { EventDetails } from './eventDetails.ts';
+import { formatEventZoneLabel } from './formatEventZoneLabel.ts';
 
 export interface LockedEvent {
   id: string;
@@ -28,16 +29,17 @@ const DETAILS_JSON = raw(`json_build_object(
   'price', json_build_object('priceMinor', price_minor, 'currency', currency),
   'times', json_build_object(
     'startAt', format_instant(start_at), 'endAt', format_instant(end_at), 'timezone', timezone,
-    'zoneLabel', zone_label, 'startLocal', start_local, 'endLocal', end_local),
+    'startLocal', start_local, 'endLocal', end_local),
   'location', json_build_object(
     'mode', mode, 'venueName', venue_name, 'locality', locality, 'address', address,
     'addressPrivate', address_private, 'lat', lat, 'lng', lng, 'onlineUrl', online_url))`);
 
 function listDetailValues({ price, times, location, ...details }: EventDetails): Sql {
+  const zoneLabel = formatEventZoneLabel(times, location);
   return sql`
     ${details.title}, ${details.type}, ${details.styles}, ${details.capacity},
     ${details.description}, ${details.photoId}, ${price.priceMinor}, ${price.currency},
-    ${times.startAt}, ${times.endAt}, ${times.timezone}, ${times.zoneLabel}, ${times.startLocal},
+    ${times.startAt}, ${times.endAt}, ${times.timezone}, ${zoneLabel}, ${times.startLocal},
     ${times.endLocal}, ${location.mode}, ${location.venueName}, ${location.locality},
     ${location.address}, ${location.addressPrivate}, ${location.lat}, ${location.lng},
     ${location.onlineUrl}`;

@@ -1,13 +1,13 @@
-import { isVenueChange, type EventTimes } from '@unfurl/contract';
+import { isVenueChange } from '@unfurl/contract';
 import { isDeepStrictEqual } from 'node:util';
 import type { ServerContext } from '../../context.ts';
 import { createFieldError, HttpError } from '../../http/httpError.ts';
 import type { ActiveTeacher } from '../teachers/requireTeacher.ts';
 import type { EventDetails } from './eventDetails.ts';
 import type { LockedEvent } from './eventRows.ts';
-import { formatDay } from './eventTimes.ts';
+import { formatDay, type TimeDetails } from './eventTimes.ts';
 
-export function isTimeChange(before: EventTimes, after: EventTimes): boolean {
+export function isTimeChange(before: TimeDetails, after: TimeDetails): boolean {
   return before.startAt !== after.startAt || before.endAt !== after.endAt;
 }
 
@@ -17,7 +17,7 @@ export function assertEventIsOpen({ status }: LockedEvent): void {
   if (status === 'completed') throw new HttpError('invalid_state', 'This event has ended.');
 }
 
-export function assertFutureStart({ startAt }: EventTimes, now: Date): void {
+export function assertFutureStart({ startAt }: TimeDetails, now: Date): void {
   if (new Date(startAt) <= now) throw createFieldError('startAt', 'Choose a start in the future');
 }
 

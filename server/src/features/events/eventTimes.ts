@@ -6,10 +6,12 @@ import { createFieldError } from '../../http/httpError.ts';
 import {
   addCalendarDays,
   formatWallTime,
-  formatZoneLabel,
   parseTimeZone,
   parseWallTime,
 } from '../../utils/timeZones.ts';
+
+/** The zone label also depends on the venue, so it is derived when the event is written. */
+export type TimeDetails = Omit<EventTimes, 'zoneLabel'>;
 
 const OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
 
@@ -31,7 +33,7 @@ function parseDateTime(text: string, zone: string, field: string): Date {
 /** Converts the input's times to instants and wall times, and checks the event's length. */
 export function resolveEventTimes(
   input: Pick<EventInput, 'startAt' | 'endAt' | 'timezone'>,
-): EventTimes {
+): TimeDetails {
   const timezone = parseTimeZone(input.timezone, 'timezone');
   const start = parseDateTime(input.startAt, timezone, 'startAt');
   const end = parseDateTime(input.endAt, timezone, 'endAt');
@@ -48,12 +50,11 @@ export function resolveEventTimes(
     timezone,
     startLocal: formatWallTime(start, timezone),
     endLocal: formatWallTime(end, timezone),
-    zoneLabel: formatZoneLabel(timezone),
   };
 }
 
 /** Moves an event by whole days. Its wall times stay the same across a clock change. */
-export function shiftEventTimes(times: EventTimes, dayCount: number): EventTimes {
+export function shiftEventTimes(times: TimeDetails, dayCount: number): TimeDetails {
   return resolveEventTimes({
     startAt: addCalendarDays(times.startLocal, dayCount),
     endAt: addCalendarDays(times.endLocal, dayCount),

@@ -6,9 +6,11 @@ import { enqueueJobs } from '../../jobs/job.ts';
 import type { EventDetails } from './eventDetails.ts';
 import type { LockedEvent } from './eventRows.ts';
 import { isTimeChange } from './eventRules.ts';
+import { formatEventZoneLabel } from './formatEventZoneLabel.ts';
 
 function createSnapshot({ times, location }: EventDetails): EventSnapshot {
-  return { ...times, mode: location.mode, venueName: location.venueName };
+  const zoneLabel = formatEventZoneLabel(times, location);
+  return { ...times, zoneLabel, mode: location.mode, venueName: location.venueName };
 }
 
 /** When a booked event's time or location changes, tells its bookers and lets them cancel. */

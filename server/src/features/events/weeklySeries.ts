@@ -1,4 +1,4 @@
-import { MAX_SERIES_WEEKS, type EventTimes } from '@unfurl/contract';
+import { MAX_SERIES_WEEKS } from '@unfurl/contract';
 import { daysInWeek } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
@@ -8,10 +8,10 @@ import { countCalendarDays } from '../../utils/timeZones.ts';
 import type { Viewer } from '../../views/viewer.ts';
 import type { EventDetails } from './eventDetails.ts';
 import { insertDraft } from './eventRows.ts';
-import { shiftEventTimes } from './eventTimes.ts';
+import { shiftEventTimes, type TimeDetails } from './eventTimes.ts';
 
 /** Returns the times of each repeat after the first date, up to and including `untilDate`. */
-function listRepeatTimes(times: EventTimes, untilDate: string): EventTimes[] {
+function listRepeatTimes(times: TimeDetails, untilDate: string): TimeDetails[] {
   const repeatCount = Math.floor(countCalendarDays(times.startLocal, untilDate) / daysInWeek);
   if (repeatCount < 1) {
     throw createFieldError('repeatWeeklyUntil', 'Choose a date at least a week after the start');

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import findTimeZone from '@photostructure/tz-lookup';
+import lookUpTimeZone from '@photostructure/tz-lookup';
 import {
   isCurrency,
   type GeoPoint,
@@ -10,7 +10,8 @@ import {
 import { countries, type TCountryCode } from 'countries-list';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/database.ts';
-import { formatZoneLabel, listTimeZones, parseTimeZone } from '../../utils/timeZones.ts';
+import { listTimeZones, parseTimeZone } from '../../utils/timeZones.ts';
+import { formatZoneLabel } from '../../utils/zoneLabels.ts';
 import { findNearestTown } from '../places/findNearestTown.ts';
 
 const MAX_VENUE_COUNT = 12;
@@ -31,7 +32,7 @@ export async function getVenueDefaults(db: Queryable, point: GeoPoint): Promise<
   const town = await findNearestTown(db, point);
   const country = town && countries[town.countryCode as TCountryCode];
   return {
-    timezone: parseTimeZone(town?.timezone ?? findTimeZone(point.lat, point.lng), 'lat'),
+    timezone: parseTimeZone(town?.timezone ?? lookUpTimeZone(point.lat, point.lng), 'lat'),
     currency: country?.currency.find(isCurrency) ?? null,
   };
 }

@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import type { Infrastructure, ServerContext } from '../../../context.ts';
 import { eventChangedJob } from '../../../jobs/domainJobs.ts';
 import { handleJob, type JobHandler } from '../../../jobs/job.ts';
+import { isTimeChange } from '../../events/eventRules.ts';
 import { createDeliveryHandlers, enqueueNotice } from '../delivery.ts';
 import type { Notice } from '../notice.ts';
 import { findEvent, selectConfirmedStudentIds } from './queries.ts';
@@ -41,17 +42,13 @@ function describeChange({
   oldAddress,
   newAddress,
 }: EventChange): string[] {
-  const comparisons = [
-    { label: 'New time', oldText: formatPeriod(oldSnapshot), newText: formatPeriod(newSnapshot) },
-    {
-      label: 'New place',
-      oldText: formatVenue(oldSnapshot, oldAddress),
-      newText: formatVenue(newSnapshot, newAddress),
-    },
-  ];
-  const paragraphs = comparisons
-    .filter(({ oldText, newText }) => oldText !== newText)
-    .map(({ label, oldText, newText }) => `${label}: ${newText}\nWas: ${oldText}`);
+  const paragraphs: string[] = [];
+  if (isTimeChange(oldSnapshot, newSnapshot)) {
+    paragraphs.push(`New time: ${formatPeriod(newSnapshot)}\nWas: ${formatPeriod(oldSnapshot)}`);
+  }
+  const oldVenue = formatVenue(oldSnapshot, oldAddress);
+  const newVenue = formatVenue(newSnapshot, newAddress);
+  if (oldVenue !== newVenue) paragraphs.push(`New place: ${newVenue}\nWas: ${oldVenue}`);
   if (paragraphs.length > 0) return paragraphs;
   // The snapshots hold neither the link nor the coordinates.
   return [
