@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
+import { systemClock } from '../adapters/systemClock.ts';
 import { createDatabase, type Queryable } from '../src/db/database.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
+import { backfillLocalities } from '../src/features/events/backfillLocalities.ts';
 import {
   disableStatementTimeout,
   ensureGazetteer,
@@ -57,6 +59,7 @@ await runMain(async () => {
   const databaseUrl = process.env.DATABASE_URL;
   if (!databaseUrl) throw new StartupError('DATABASE_URL is not set');
 
+  const startedAt = systemClock.now();
   const logger = createLogger('warn');
   await migrateDatabase(databaseUrl, logger);
   const db = createDatabase({ databaseUrl, databasePoolSize: 1, publicUrl: '' }, logger);
@@ -71,6 +74,7 @@ await runMain(async () => {
   for (const fileName of fileNames) {
     if (!(await importAndReport(db, fileName))) failedFileNames.push(fileName);
   }
+  await backfillLocalities(db, startedAt);
   await db.close();
   if (failedFileNames.length > 0) throw new StartupError(`Failed: ${failedFileNames.join(', ')}`);
 });

@@ -4,6 +4,7 @@ import { createServer, type Server } from 'node:http';
 import { mountApplication } from './application.ts';
 import { closeInfrastructure, type ServerContext } from './context.ts';
 import { migrateDatabase } from './db/migrate.ts';
+import { backfillLocalities } from './features/events/backfillLocalities.ts';
 import { startGazetteerLoad } from './features/places/gazetteer.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
 import { StartupError, type ServerSettings } from './settings.ts';
@@ -37,14 +38,17 @@ export async function startServer(
   context: ServerContext,
   middleware: RequestHandler[] = [],
 ): Promise<() => Promise<void>> {
-  const { settings, logger } = context;
+  const { settings, logger, clock } = context;
+  const startedAt = clock.now();
   await migrateDatabase(settings.databaseUrl, logger);
 
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   const application = await mountApplication(context, httpServer, middleware);
   await openPort(httpServer, settings);
   const stopJobRunner = await startJobRunner(context, application.jobs);
-  const stopGazetteerLoad = settings.loadGazetteer ? startGazetteerLoad(context) : null;
+  const stopGazetteerLoad = settings.loadGazetteer
+    ? startGazetteerLoad(context, (db, signal) => backfillLocalities(db, startedAt, signal))
+    : null;
   logger.info({ host: settings.host, port: settings.port }, 'server started');
 
   return async () => {

@@ -23,7 +23,7 @@ async function countPlaces() {
 
 /** Starts loading the bundled gazetteer and waits for its first batch. */
 async function startPartialLoad() {
-  const stopLoad = startGazetteerLoad(server.context);
+  const stopLoad = startGazetteerLoad(server.context, vi.fn());
   onTestFinished(stopLoad);
   await expect.poll(countPlaces, { timeout: 20_000 }).toBeGreaterThan(0);
   return stopLoad;

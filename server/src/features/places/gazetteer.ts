@@ -56,8 +56,14 @@ export async function ensureGazetteer(connection: Queryable, options: LoadOption
   }
 }
 
-/** Loads the gazetteer in the background, retrying on failure. The returned function stops it. */
-export function startGazetteerLoad({ settings, logger }: Infrastructure): () => Promise<void> {
+/**
+ * Loads the gazetteer if it is missing and then calls `onReady`, in the background and retrying on
+ * failure. The returned function stops it.
+ */
+export function startGazetteerLoad(
+  { settings, logger }: Infrastructure,
+  onReady: (connection: Queryable, signal: AbortSignal) => Promise<void>,
+): () => Promise<void> {
   const controller = new AbortController();
   const { signal } = controller;
   const connection = createDatabase({ ...settings, databasePoolSize: 1 }, logger);
@@ -67,7 +73,8 @@ export function startGazetteerLoad({ settings, logger }: Infrastructure): () => 
     while (!signal.aborted) {
       try {
         await disableStatementTimeout(connection);
-        return await ensureGazetteer(connection, { signal, onProgress });
+        await ensureGazetteer(connection, { signal, onProgress });
+        return await onReady(connection, signal);
       } catch (err) {
         if (signal.aborted) return;
         logger.error({ err, retryDelayMs: RETRY_DELAY_MS }, 'gazetteer load failed');
