@@ -1,6 +1,7 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { once } from 'node:events';
+import { afterAll, beforeAll, expect, onTestFailed, test } from 'vitest';
 import { createEmptyDatabase, getDatabaseUrl, runAsAdmin } from '../../../dev/localDatabase.ts';
 import { buildEventInput, reserveSeat, uploadPhoto } from '../../support/factories.ts';
 import { createHttpClient, getBody } from '../../support/httpClient.ts';
@@ -22,10 +23,9 @@ async function createDatabase() {
   return getDatabaseUrl(name);
 }
 
-/** CI sets PRODUCTION_DIRECTORY to a production install that has no dev/ and no test/. */
-async function startProductionServer(databaseUrl) {
+async function buildEnvironment(databaseUrl) {
   const port = String(await findFreePort());
-  const environment = {
+  return {
     DATABASE_URL: databaseUrl,
     SMTP_URL: mailHost.environment.SMTP_URL,
     MAIL_FROM: 'hello@example.com',
@@ -33,8 +33,12 @@ async function startProductionServer(databaseUrl) {
     SECRET_KEY: 'k'.repeat(32),
     PORT: port,
   };
+}
+
+/** CI sets PRODUCTION_DIRECTORY to a production install that has no dev/ and no test/. */
+async function startProductionServer(databaseUrl) {
   const server = await startServerProcess(
-    environment,
+    await buildEnvironment(databaseUrl),
     ['server/main.ts'],
     process.env.PRODUCTION_DIRECTORY,
   );
@@ -107,6 +111,23 @@ test('two processes migrate one empty database together and exit cleanly on SIGT
   const databaseUrl = await createDatabase();
   const servers = await Promise.all([databaseUrl, databaseUrl].map(startProductionServer));
   expect(await Promise.all(servers.map(server => server.stop('SIGTERM')))).toEqual([0, 0]);
+});
+
+test('SIGTERM to `npm start` stops the server gracefully', async () => {
+  const environment = await buildEnvironment(production.databaseUrl);
+  const npm = spawn('npm', ['start', '-w', 'server'], {
+    env: { ...process.env, ...environment, LOAD_GAZETTEER: 'false', LOG_LEVEL: 'info' },
+    detached: true,
+  });
+  // The server outlives npm when the signal does not reach it, so the whole group is killed.
+  onTestFailed(() => process.kill(-npm.pid, 'SIGKILL'));
+  let output = '';
+  npm.stdout.on('data', chunk => (output += chunk));
+  await expect.poll(() => output, { timeout: 40_000 }).toContain('server started');
+
+  npm.kill('SIGTERM');
+
+  expect(await once(npm, 'exit')).toEqual([0, null]);
 });
 
 test('missing settings stop the start with one line that names them', () => {
