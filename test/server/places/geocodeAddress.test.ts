@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { geocodeAddress } from '../../../server/src/features/places/geocodeAddress.ts';
-import { importContent, loadTestPlaces } from '../../support/places.ts';
+import { buildDumpLine, importContent, loadTestPlaces } from '../../support/places.ts';
 import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const ADDRESSES = `LON,LAT,NUMBER,STREET,CITY,REGION,POSTCODE
@@ -21,10 +21,21 @@ const POSTCODES = [
   'US\t07030\tHoboken\t\t\t\t\t\t\t40.745\t-74.033\t4',
 ].join('\n');
 
+const EXTRA_TOWNS = [
+  'Canterbury||51.279|1.08|PPL|GB.ENG|55000|Europe/London',
+  'Kent||47.381|-122.235|PPL|US.WA|127000|America/Los_Angeles',
+  'Home||47.275|-122.764|PPL|US.WA|1400|America/Los_Angeles',
+  'Amsterdam||52.374|4.89|PPLC|NL.07|740000|Europe/Amsterdam',
+  'Gianyar||-8.542|115.327|PPLA2|ID.02|0|Asia/Makassar',
+];
+const LONDON = { lat: 51.509, lng: -0.126 };
+
 const server = setUpTestServer();
 
 beforeAll(async () => {
   await loadTestPlaces(server);
+  const townLines = EXTRA_TOWNS.map((town, index) => buildDumpLine(town, 900 + index));
+  await importContent(server, townLines.join('\n'));
   await importContent(server, ADDRESSES);
   await importContent(server, POSTCODES);
 });
@@ -81,6 +92,10 @@ test('a street of the same name in a distant postcode is not a match', async () 
 
 test.each([
   ['Jalan Raya 88, Ubud, Bali', 'Ubud'],
+  ['Jl. Raya 8, Ubud, Kabupaten Gianyar, Bali 80571, Indonesia', 'Ubud'],
+  ['Jl. Raya 8, Sayan, Kec. Ubud, Kab. Gianyar, Bali', 'Ubud'],
+  ['Prinsengracht 493, 1016 HR Amsterdam', 'Amsterdam'],
+  ['Home, Potsdam', 'Potsdam'],
   ['12 Oakland Avenue San Francisco', 'San Francisco'],
   ['Oakland Yoga Loft, San Francisco', 'San Francisco'],
   ['Ulmer Straße 4, München', 'Munich'],
@@ -101,4 +116,13 @@ test.each([
   '1 Valley Road, Rollingbay, WA 98061',
 ])('"%s" is not geocoded, because any match would be a guess', async address => {
   expect(await geocodeText(address)).toBeNull();
+});
+
+test('a county after a nearby town is not mistaken for a town abroad', async () => {
+  expect(await geocodeAddress(server.db, '12 High Street, Canterbury, Kent', LONDON)).toBeNull();
+});
+
+test('a country confirms the town before an unknown county', async () => {
+  const place = await geocodeAddress(server.db, '12 High Street, Canterbury, Kent, UK', LONDON);
+  expect(place?.name).toBe('Canterbury');
 });

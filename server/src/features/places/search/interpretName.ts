@@ -36,9 +36,17 @@ function isStreetLineEnd(tokens: Token[], index: number): boolean {
   return token.isNumeric || STREET_TYPES.has(token.word);
 }
 
+/** True for Amsterdam in "1016 HR Amsterdam". */
+function followsDutchPostcode({ row, start }: NameMatch, tokens: Token[]): boolean {
+  const precedingText = `${tokens[start - 2]?.word} ${tokens[start - 1]?.word}`;
+  return row.countryCode === 'NL' && /^\d{4} [a-z]{2}$/.test(precedingText);
+}
+
 /** False for Rivoli in "5 Rue de Rivoli", where the name may be the end of a street's name. */
-function hasClearStart({ start }: NameMatch, tokens: Token[], unmatchedIndexes: number[]): boolean {
+function hasClearStart(match: NameMatch, tokens: Token[], unmatchedIndexes: number[]): boolean {
+  const { start } = match;
   if (isSegmentBoundary(tokens, start) || !unmatchedIndexes.includes(start - 1)) return true;
+  if (followsDutchPostcode(match, tokens)) return true;
   const segmentIndex = tokens[start]?.segmentIndex;
   return tokens
     .slice(0, start)

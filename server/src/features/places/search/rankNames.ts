@@ -2,6 +2,7 @@ import { computeDistanceKm, type GeoPoint } from '@unfurl/contract';
 import { isSettlement, type PlaceRow } from '../placeRows.ts';
 import { canBeQualifier, isInArea } from './areas.ts';
 import { interpretName } from './interpretName.ts';
+import { isSegmentBoundary } from './tokens.ts';
 import type { Interpretation, NameMatch, Token } from './types.ts';
 
 // Scores are in powers of ten of population: a bonus of 1 equals ten times as many people.
@@ -72,6 +73,20 @@ function selectMostComplete(interpretations: Interpretation[]): Interpretation[]
   return candidates.filter(match => match.unmatchedCount === minUnmatchedCount);
 }
 
+/**
+ * The gazetteer has no counties, so Kent in "Canterbury, Kent" matches a town abroad. Such a match
+ * is not exact when a town that fills an earlier segment outranks it.
+ */
+function demoteForeignMatches(ranked: Interpretation[], tokens: Token[]): Interpretation[] {
+  const [best] = ranked;
+  if (!best || !isSettlement(best.row)) return ranked;
+  if (!isSegmentBoundary(tokens, best.start) || !isSegmentBoundary(tokens, best.end)) return ranked;
+  return ranked.map(match => {
+    const isForeign = match.start >= best.end && match.row.countryCode !== best.row.countryCode;
+    return isForeign ? { ...match, isExact: false } : match;
+  });
+}
+
 /** Returns the places that the query may name, best first. */
 export function rankNames(
   matches: NameMatch[],
@@ -86,7 +101,8 @@ export function rankNames(
     ...match,
     score: computeScore(match, near),
   }));
-  return promoteNamesakes(scoredMatches).sort(
+  const ranked = promoteNamesakes(scoredMatches).sort(
     (first, second) => second.score - first.score || first.row.id.localeCompare(second.row.id),
   );
+  return demoteForeignMatches(ranked, tokens);
 }

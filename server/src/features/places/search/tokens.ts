@@ -10,8 +10,12 @@ const DIGIT_PATTERN = /\d/;
 const NUMBER_LABEL_PATTERN = /^(no|nr)$/;
 const NUMBER_SUFFIX_PATTERN = /^([a-z]|bis)$/;
 
+// An Indonesian address labels its district (kecamatan) and adds its regency (kabupaten), which is
+// named after another town.
+const INDONESIAN_DIVISION_PATTERN = /(?<=,)\s*(kec(\.|amatan\b)|kab(\.|upaten\b)[^,]*(?=,))/gi;
+
 export async function tokenizeQuery(db: Queryable, text: string): Promise<Token[]> {
-  const segments = text.split(/[,;()，、·|]| [-–] /);
+  const segments = text.replace(INDONESIAN_DIVISION_PATTERN, '').split(/[,;()，、·|]| [-–] /);
   const getWords = await foldTexts(db, segments);
   const hasDigit = (word = ''): boolean => DIGIT_PATTERN.test(word);
 
