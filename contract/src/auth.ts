@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import { createIdField, createTextField } from './fields.ts';
+import { createIdField, createTextField, removeInvisibleCharacters } from './fields.ts';
 import type { User } from './users.ts';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -8,9 +8,15 @@ export const SIGN_IN_CODE_MINUTES = 10;
 const EMAIL_MESSAGE = 'Enter an e-mail address such as you@example.com';
 const CODE_MESSAGE = 'Enter the six digits from the e-mail';
 
+/** Undoes what pasting and full-width keyboards do to ASCII text. */
+function normalizeAscii(text: string): string {
+  return removeInvisibleCharacters(text).normalize('NFKC').trim();
+}
+
 /** The body of `POST /auth/codes`. */
 export const codeRequestSchema = yup.object({
   email: createTextField({ noun: 'an e-mail address', max: 254 })
+    .transform((value: unknown) => (typeof value === 'string' ? normalizeAscii(value) : value))
     .lowercase()
     .email(EMAIL_MESSAGE)
     .matches(/@.+\../, EMAIL_MESSAGE)
@@ -25,7 +31,7 @@ export const signInCodeField = yup
   .string()
   .typeError(CODE_MESSAGE)
   .transform((value: unknown) =>
-    typeof value === 'string' ? value.normalize('NFKC').replace(/[\s-]/g, '') : value,
+    typeof value === 'string' ? normalizeAscii(value).replace(/[\s-]/g, '') : value,
   )
   .matches(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), CODE_MESSAGE)
   .required(CODE_MESSAGE);

@@ -26,6 +26,9 @@ export const MAX_CANCELLATION_NOTE_LENGTH = 500;
 const TIME_OF_DAY_PATTERN =
   /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)?$/;
 
+// A host cannot end in a colon, which refuses a link that was pasted after a typed "https://".
+const LINK_PATTERN = /^https?:\/\/[^\s/?#]*[^\s/?#:]([/?#]\S*)?$/i;
+
 /** An instant when it ends in an offset or `Z`; otherwise a wall time in the event's zone. */
 function createDateTimeField(requiredMessage: string): yup.StringSchema<string> {
   const message = 'Enter a date and time such as 2027-03-16T18:30';
@@ -79,12 +82,10 @@ export const eventInputSchema = yup.object({
     .when('mode', {
       is: 'online',
       then: field =>
-        field
-          .required('Enter the link that students join with')
-          .matches(/^https?:\/\/[^\s/?#]+\S*$/i, {
-            message: 'Enter a link that starts with https://',
-            excludeEmptyString: true,
-          }),
+        field.required('Enter the link that students join with').matches(LINK_PATTERN, {
+          message: 'Enter a link that starts with https://',
+          excludeEmptyString: true,
+        }),
     }),
   capacity: createIntegerField(1, MAX_CAPACITY).required('Enter how many places there are'),
   priceMinor: yup

@@ -4,6 +4,9 @@ const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 // With the `u` flag, the surrogate range matches only unpaired surrogates.
 // eslint-disable-next-line no-control-regex
 const INVALID_CHARACTER_PATTERN = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\u007F\uD800-\uDFFF]/u;
+// Zero-width characters, direction marks and blank fillers, which pasted text often carries.
+const INVISIBLE_CHARACTER_PATTERN =
+  /[\u00AD\u115F\u1160\u200B-\u200F\u202A-\u202E\u2060-\u2069\u2800\u3164\uFEFF\uFFA0]/g;
 
 interface TextOptions {
   /** The noun phrase that completes "Enter …", such as "a title". */
@@ -28,6 +31,10 @@ export function isValidText(text: string): boolean {
   return !INVALID_CHARACTER_PATTERN.test(text);
 }
 
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTER_PATTERN, '');
+}
+
 /** True for a `YYYY-MM-DD` date that exists, in the years 2000 to 2199. */
 export function isCalendarDate(text: string): boolean {
   const date = new Date(`${text}T00:00:00Z`);
@@ -46,6 +53,8 @@ export function createTextField(options: TextOptions): yup.StringSchema {
     .typeError(`Enter ${noun} as text`)
     .transform((value: unknown) => {
       if (typeof value !== 'string') return value;
+      // Emoji and several scripts need invisible characters, so visible text keeps them.
+      if (removeInvisibleCharacters(value).trim() === '') return '';
       return (multiline ? value.replace(/\r\n?/g, '\n') : value.replace(/[\t\r\n]+/g, ' ')).trim();
     })
     .test('text', (value, { createError }) => {

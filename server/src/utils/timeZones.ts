@@ -13,6 +13,9 @@ const CURRENT_CITY_NAMES: Record<string, string> = {
   Saigon: 'Ho_Chi_Minh',
 };
 
+// ICU also accepts three-letter names that IANA does not define, and reads BST as Bangladesh.
+const AMBIGUOUS_NAME_PATTERN = /^(?!UTC|UCT|GMT|[CEMW]ET|[EHM]ST|PRC|RO[CK])[A-Z]{3}$/i;
+
 // Keyed by the lower-case name, so it is bounded by the number of zones.
 const canonicalZones = new Map<string, string>();
 
@@ -24,6 +27,7 @@ function applyCurrentCityName(zone: string): string {
 export function parseTimeZone(name: string, field: string): string {
   let zone = canonicalZones.get(name.toLowerCase());
   if (zone) return zone;
+  if (AMBIGUOUS_NAME_PATTERN.test(name)) throw createFieldError(field, TIME_ZONE_MESSAGE);
   try {
     zone = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
   } catch {

@@ -23,8 +23,14 @@ test('a name is measured in code points', async () => {
   expect((await user.patch('/me', { displayName: '🧘'.repeat(61) })).status).toBe(422);
 });
 
+test('the invisible joiner inside an emoji is kept', async () => {
+  const displayName = '🧘\u200D♀\uFE0F';
+  expect((await createUser(server, { displayName })).displayName).toBe(displayName);
+});
+
 test.each([
   ['displayName', { displayName: '   ' }],
+  ['displayName', { displayName: '\u200B \u3164' }],
   ['displayName', { displayName: 'a\u0000b' }],
   ['displayName', { displayName: 'a\ud800' }],
   ['homeLng', { homeLat: 52.5 }],

@@ -38,6 +38,23 @@ test('case and surrounding spaces do not make a second account', async () => {
   expect(second.user.id).toBe(first.user.id);
 });
 
+test.each([
+  ['invisible direction marks', '\u202Aben@example.com\u202C'],
+  ['full-width letters', 'ｂｅｎ＠example.com'],
+])('an address with %s gets its code', async (_name, typedAddress) => {
+  const previousCount = server.getMailsTo({ email: 'ben@example.com' }).length;
+  await server.anonymous.post('/auth/codes', { email: typedAddress });
+  expect(server.getMailsTo({ email: 'ben@example.com' })).toHaveLength(previousCount + 1);
+});
+
+test('known and unknown addresses get the same answer', async () => {
+  await signInByEmail(server, email);
+  for (const address of [email, `unknown-${email}`]) {
+    const { status, body } = await server.anonymous.post('/auth/codes', { email: address });
+    expect([status, body]).toEqual([200, { challengeId: expect.any(String) }]);
+  }
+});
+
 test('spaces in a pasted code are ignored', async () => {
   const { challengeId, code } = await requestCode(server, email);
   const response = await submitCode({

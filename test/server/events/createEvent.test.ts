@@ -63,6 +63,7 @@ test.each([
   ['endAt', { startAt: '2027-03-10T10:00Z', endAt: '2027-04-09T10:01Z' }],
   ['timezone', { timezone: 'Europe/Atlantis' }],
   ['timezone', { timezone: '+02:00' }],
+  ['timezone', { timezone: 'BST' }],
   ['title', { title: ' ab ' }],
   ['title', { title: 'a'.repeat(81) }],
   ['description', { description: 'a'.repeat(4001) }],
@@ -75,6 +76,7 @@ test.each([
   ['currency', { currency: 'XYZ' }],
   ['onlineUrl', { mode: 'online', onlineUrl: null }],
   ['onlineUrl', { mode: 'online', onlineUrl: 'javascript:alert(1)' }],
+  ['onlineUrl', { mode: 'online', onlineUrl: 'https://https://video.example.com/room' }],
   ['address', { address: '', lat: null, lng: null }],
   ['imageUrl', { imageUrl: 'https://example.com/a.jpg' }],
 ])('%s is named in the refusal of input %#', async (field, fields) => {
