@@ -1,5 +1,8 @@
+import express from 'express';
+import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { build, createServer, mergeConfig, preview, type HttpServer, type Plugin } from 'vite';
+import { build, createServer, mergeConfig, type HttpServer, type Plugin } from 'vite';
+import { createMapServer } from './map/mapServer.ts';
 import { createViteConfig } from './viteConfig.ts';
 
 const HOST = '127.0.0.1';
@@ -24,6 +27,13 @@ function createServerUrlPlugin(serverUrl: string): Plugin {
   };
 }
 
+function createMapPlugin(): Plugin {
+  return {
+    name: 'map',
+    configureServer: server => void server.middlewares.use('/map', createMapServer()),
+  };
+}
+
 /** Serves the app with hot reloading, connected to the API at `serverUrl`. */
 export async function startPreviewServer(options: {
   serverUrl: string;
@@ -31,7 +41,7 @@ export async function startPreviewServer(options: {
 }): Promise<PreviewServer> {
   const server = await createServer(
     mergeConfig(createViteConfig('development'), {
-      plugins: [createServerUrlPlugin(options.serverUrl)],
+      plugins: [createServerUrlPlugin(options.serverUrl), createMapPlugin()],
       server: {
         host: HOST,
         port: options.port,
@@ -54,12 +64,17 @@ export async function startPreviewServer(options: {
  * `window.UNFURL_SERVER_URL` in each page before it loads.
  */
 export async function serveProductionBuild(outputDirectory: string): Promise<PreviewServer> {
-  const config = mergeConfig(createViteConfig('production'), {
-    build: { outDir: outputDirectory, emptyOutDir: true, minify: false },
+  await build(
+    mergeConfig(createViteConfig('production'), {
+      build: { outDir: outputDirectory, emptyOutDir: true },
+    }),
+  );
+  // Vite's own preview server would compress the files again for every page.
+  const server = express()
+    .use('/map', createMapServer())
     // Cached files let the app start in airplane mode, as it does on a phone.
-    preview: { host: HOST, port: 0, headers: { 'Cache-Control': 'max-age=3600' } },
-  });
-  await build(config);
-  const server = await preview(config);
-  return { url: getServerUrl(server.httpServer), stop: () => server.close() };
+    .use(express.static(outputDirectory, { maxAge: '1h' }))
+    .listen(0, HOST);
+  await once(server, 'listening');
+  return { url: getServerUrl(server), stop: async () => server.close().closeAllConnections() };
 }

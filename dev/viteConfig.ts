@@ -2,7 +2,6 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import path from 'node:path';
 import type { InlineConfig, Plugin } from 'vite';
-import { createMapPlugin } from './map/mapPlugin.ts';
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
@@ -46,7 +45,7 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
     root: path.join(PROJECT_DIRECTORY, 'dev/browser'),
     cacheDir: path.join(PROJECT_DIRECTORY, 'build/vite'),
     logLevel: 'error',
-    plugins: [createWorkletsPlugin(), react(), createMapPlugin()],
+    plugins: [createWorkletsPlugin(), react()],
     define: {
       global: 'globalThis',
       // When this is true, Expo opens sockets to a Metro server that the preview does not have.

@@ -1,12 +1,12 @@
 import express, { type Express } from 'express';
-import type { Plugin } from 'vite';
 import { loadLandRings, type Ring } from './land.ts';
 import { renderTile } from './renderTile.ts';
 import { loadTowns, type Town } from './towns.ts';
 
 const MAX_TOWN_COUNT = 150;
 
-function createMapServer(): Express {
+/** Serves the preview's map from bundled data, which is read on the first request. */
+export function createMapServer(): Express {
   let dataPromise: Promise<[Ring[], Town[]]> | undefined;
   const loadData = (): Promise<[Ring[], Town[]]> =>
     (dataPromise ??= Promise.all([loadLandRings(), loadTowns()]));
@@ -32,13 +32,4 @@ function createMapServer(): Express {
   });
 
   return server;
-}
-
-/** Serves the preview's map from bundled data, which is read on the first request. */
-export function createMapPlugin(): Plugin {
-  return {
-    name: 'map',
-    configureServer: server => void server.middlewares.use('/map', createMapServer()),
-    configurePreviewServer: server => void server.middlewares.use('/map', createMapServer()),
-  };
 }
