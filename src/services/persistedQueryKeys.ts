@@ -6,7 +6,7 @@ export const persistedQueryKeys = {
   feed: ['feed'],
 } as const;
 
-/** The lists that stay mounted from launch. `startRealtimeUpdates` starts their first refetch. */
+/** The lists that stay mounted from launch. The socket keeps them current for later observers. */
 export const launchQueryKeys = [
   persistedQueryKeys.feed,
   [...persistedQueryKeys.schedule, 'upcoming'],

@@ -15,6 +15,8 @@ interface RealtimeSocketOptions {
   serverUrl: string;
   token: string;
   onFrame: (frame: ServerFrame) => void;
+  /** A connection failed or was lost, and the next attempt is scheduled. */
+  onDisconnect: () => void;
   /** The server refused `token`. The socket does not reconnect. */
   onUnauthenticated: () => void;
 }
@@ -38,6 +40,7 @@ export function openRealtimeSocket({
   serverUrl,
   token,
   onFrame,
+  onDisconnect,
   onUnauthenticated,
 }: RealtimeSocketOptions): RealtimeSocket {
   let socket: WebSocket;
@@ -63,6 +66,7 @@ export function openRealtimeSocket({
     state = 'waiting';
     restartTimer(connectSocket, getReconnectDelayMs(failureCount));
     failureCount += 1;
+    onDisconnect();
   }
 
   function handleFrame(frame: ServerFrame): void {

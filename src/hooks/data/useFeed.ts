@@ -8,6 +8,7 @@ import {
 import type { FeedItem, PagedList } from '@unfurl/contract';
 import { fetchFeed } from '../../services/messages';
 import { getFeedItemKey } from '../../utils/feedItems';
+import { useIsSocketAttemptSettled } from '../realtime/socketAttempt';
 import { useApi } from '../useApi';
 import { queryKeys } from './queryKeys';
 import { usePagedQuery, type PagedQueryResult } from './usePagedQuery';
@@ -58,6 +59,7 @@ export function useFeed(): Feed {
       if (!cursor) removeAnnouncedPosts(queryClient, earlierKeys);
       return page;
     },
+    enabled: useIsSocketAttemptSettled(),
   });
 
   function reloadFirstPage(): Promise<unknown> {

@@ -20,6 +20,7 @@ interface PagedQueryOptions<Item> {
   fetchPage: (request: PageRequest) => Promise<PagedList<Item>>;
   /** Keeps the items of the previous `queryKey` until the first page of the new one arrives. */
   keepPreviousItems?: boolean;
+  enabled?: boolean;
 }
 
 /** `data` holds the items of all loaded pages. */
@@ -30,7 +31,7 @@ function flattenPages<Item>(data: InfiniteData<PagedList<Item>>): Item[] {
 }
 
 export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQueryResult<Item> {
-  const { queryKey, fetchPage, keepPreviousItems = false } = options;
+  const { queryKey, fetchPage, keepPreviousItems = false, enabled = true } = options;
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({
     queryKey,
@@ -39,6 +40,7 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuer
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
     placeholderData: keepPreviousItems ? keepPreviousData : undefined,
+    enabled,
   });
 
   return {

@@ -3,6 +3,7 @@ import { MAX_PAGE_SIZE, type ScheduleSummary, type YogaEvent } from '@unfurl/con
 import { useEffect } from 'react';
 import { fetchScheduleEvents, fetchScheduleSummary } from '../../services/schedule';
 import { getDeviceTimeZone } from '../../utils/times';
+import { useIsSocketAttemptSettled } from '../realtime/socketAttempt';
 import { useApi } from '../useApi';
 import { queryKeys } from './queryKeys';
 import { usePagedQuery, type PagedQueryResult } from './usePagedQuery';
@@ -18,6 +19,7 @@ export function useUpcomingSchedule(): PagedQueryResult<YogaEvent> {
       const limit = cursor ? MAX_PAGE_SIZE : undefined;
       return fetchScheduleEvents(api, { when: 'upcoming', cursor, limit }, signal);
     },
+    enabled: useIsSocketAttemptSettled(),
   });
 }
 
@@ -41,7 +43,7 @@ export function useScheduleSummary({ enabled = true } = {}): UseQueryResult<Sche
 /** Fetches one page of `query` after another while `isEnabled`. A failed request ends the run. */
 export function useAutoPaging(query: PagedQueryResult<unknown>, isEnabled: boolean): void {
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const shouldFetch = isEnabled && hasNextPage && !isFetching && !isError;
+  const shouldFetch = isEnabled && query.isEnabled && hasNextPage && !isFetching && !isError;
   const itemCount = data?.length;
   useEffect(() => {
     if (shouldFetch) void fetchNextPage({ cancelRefetch: false });

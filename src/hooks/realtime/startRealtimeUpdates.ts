@@ -7,7 +7,8 @@ import type { UserStorage } from '../../services/userStorage';
 import type { Unsubscribe } from '../../types/device';
 import { queryKeys } from '../data/queryKeys';
 import { applyEventUpdate, applyMessageCreation, applyMessageDeletion } from './cacheUpdates';
-import { createQueryInvalidator } from './queryInvalidator';
+import { createQueryInvalidator, restartQueries } from './queryInvalidator';
+import { markSocketAttemptSettled } from './socketAttempt';
 import { listWatchedEventIds, subscribeToWatchedEvents } from './watchedEvents';
 
 /** The queries that frames keep current. */
@@ -22,8 +23,8 @@ const LIVE_QUERY_KEYS = [
   queryKeys.registrations,
 ];
 
-/** Restored lists are refetched when the socket is ready, or after this delay if it is not. */
-const LAUNCH_REFETCH_TIMEOUT_MS = 2_000;
+/** The longest time for which Feed and Schedule wait for the socket at launch. */
+const FIRST_ATTEMPT_TIMEOUT_MS = 2_000;
 
 interface RealtimeSession {
   userId: string;
@@ -41,26 +42,26 @@ export function startRealtimeUpdates(
     serverUrl: settings.serverUrl,
     token,
     onFrame: handleFrame,
+    onDisconnect: settleFirstAttempt,
     onUnauthenticated() {
       if (sessionManager.getToken() === token) void sessionManager.clearSession();
     },
   });
 
-  const launchRefetchTimer = setTimeout(refetchAfterGap, LAUNCH_REFETCH_TIMEOUT_MS);
+  const firstAttemptTimer = setTimeout(settleFirstAttempt, FIRST_ATTEMPT_TIMEOUT_MS);
+
+  function settleFirstAttempt(): void {
+    clearTimeout(firstAttemptTimer);
+    markSocketAttemptSettled(queryClient);
+  }
 
   function sendWatchedEvents(): void {
     socket.sendFrame({ type: 'watch', eventIds: listWatchedEventIds(queryClient) });
   }
 
-  /** A refetch in progress is left to finish. A request for the next page is no refetch. */
+  /** Changes made before now had no frame, and a request in flight may also have missed them. */
   function refetchAfterGap(): void {
-    const queries = LIVE_QUERY_KEYS.flatMap(queryKey =>
-      queryClient.getQueryCache().findAll({ queryKey }),
-    );
-    for (const { queryKey, state } of queries) {
-      const cancelRefetch = state.fetchMeta?.fetchMore !== undefined;
-      void queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch });
-    }
+    for (const queryKey of LIVE_QUERY_KEYS) void restartQueries(queryClient, queryKey);
   }
 
   async function receivePushes(pushes: Push[]): Promise<void> {
@@ -71,9 +72,9 @@ export function startRealtimeUpdates(
   function handleFrame(frame: ServerFrame): void {
     switch (frame.type) {
       case 'ready':
-        clearTimeout(launchRefetchTimer);
         sendWatchedEvents();
-        return refetchAfterGap();
+        refetchAfterGap();
+        return settleFirstAttempt();
       case 'resync':
         return refetchAfterGap();
       case 'event.updated':
@@ -93,7 +94,7 @@ export function startRealtimeUpdates(
     networkMonitor.subscribe(() => networkMonitor.getState() === 'online' && socket.skipBackoff()),
   ];
   return () => {
-    clearTimeout(launchRefetchTimer);
+    clearTimeout(firstAttemptTimer);
     subscriptions.forEach(unsubscribe => unsubscribe());
     socket.close();
   };

@@ -40,6 +40,7 @@ beforeEach(() => {
     serverUrl: 'https://unfurl.example',
     token: 'secret',
     onFrame: vi.fn(),
+    onDisconnect: vi.fn(),
     onUnauthenticated,
   });
 });

@@ -1,39 +1,120 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createMemoryDevice } from '../support/memoryDevice';
-import { emitServerFrame, renderApp, requestedRoutes } from '../support/renderApp';
+import {
+  advanceTime,
+  dropSocket,
+  emitServerFrame,
+  flushRequests,
+  renderApp,
+  requestedRoutes,
+} from '../support/renderApp';
 import { responses } from './responses';
 
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+const LIST_ROUTES = ['GET /feed', 'GET /schedule'];
+let device;
+
+beforeEach(() => {
+  ({ device } = createMemoryDevice('session-token'));
+});
+
+async function launchApp(responseOverrides = {}) {
+  renderApp(device, { ...responses, ...responseOverrides }, { autoConnect: false });
+  await flushRequests();
 }
 
-async function launchFromOfflineCache() {
-  const { device } = createMemoryDevice('session-token');
-  const firstLaunch = renderApp(device, responses);
-  await advanceTime(100);
+async function connectSocket() {
+  act(() => emitServerFrame({ type: 'ready' }));
+  await flushRequests();
+}
+
+async function fillOfflineCache() {
+  await launchApp();
+  await connectSocket();
   // The offline cache is saved at most once a second.
   await advanceTime(3_000);
-  firstLaunch.unmount();
+  screen.unmount();
+}
 
-  renderApp(device, responses);
-  await advanceTime(100);
+/** The first response is an empty Feed that arrives after five seconds. Later ones have posts. */
+function createOutdatedFeedResponder() {
+  const emptyPage = { items: [], nextCursor: null };
+  return jest
+    .fn(() => responses['GET /feed'])
+    .mockImplementationOnce(() => new Promise(resolve => setTimeout(resolve, 5_000, emptyPage)));
 }
 
 function listRequestedLists() {
-  return requestedRoutes.filter(route => ['GET /feed', 'GET /schedule'].includes(route));
+  return requestedRoutes.filter(route => LIST_ROUTES.includes(route));
 }
 
-test('a launch from the offline cache requests Feed and Schedule once', async () => {
-  await launchFromOfflineCache();
-  act(() => emitServerFrame({ type: 'ready' }));
+test('a launch with nothing cached requests Feed and Schedule once', async () => {
+  await launchApp();
+  await connectSocket();
   await advanceTime(5_000);
 
-  expect(listRequestedLists()).toEqual(['GET /feed', 'GET /schedule']);
+  expect(listRequestedLists()).toEqual(LIST_ROUTES);
+});
+
+test('a launch from the offline cache requests Feed and Schedule once', async () => {
+  await fillOfflineCache();
+  await launchApp();
+  await connectSocket();
+  await advanceTime(5_000);
+
+  expect(listRequestedLists()).toEqual(LIST_ROUTES);
+});
+
+test('the cached Feed does not wait for the socket', async () => {
+  await fillOfflineCache();
+  await launchApp();
+
+  expect(screen.getByText('Bring a blanket.')).toBeOnTheScreen();
 });
 
 test('Feed and Schedule are also refetched when the socket never connects', async () => {
-  await launchFromOfflineCache();
+  await fillOfflineCache();
+  await launchApp();
+  await advanceTime(2_000);
+  await flushRequests();
+
+  expect(listRequestedLists()).toEqual(LIST_ROUTES);
+});
+
+test('Feed and Schedule are requested as soon as the socket fails', async () => {
+  await launchApp();
+  act(dropSocket);
+  await flushRequests();
+
+  expect(listRequestedLists()).toEqual(LIST_ROUTES);
+});
+
+test('a reconnection refetches Feed and Schedule', async () => {
+  await launchApp();
+  await connectSocket();
+  act(dropSocket);
+  await advanceTime(1_000);
+  await connectSocket();
+
+  expect(listRequestedLists()).toEqual([...LIST_ROUTES, ...LIST_ROUTES]);
+});
+
+test('a post made between a request and a late connection is shown', async () => {
+  await launchApp({ 'GET /feed': createOutdatedFeedResponder() });
+  await advanceTime(2_000);
+  await flushRequests();
+  await connectSocket();
   await advanceTime(5_000);
 
-  expect(listRequestedLists()).toEqual(['GET /feed', 'GET /schedule']);
+  expect(screen.getByText('Bring a blanket.')).toBeOnTheScreen();
+});
+
+test('a post that is announced during the first request is shown', async () => {
+  await launchApp({ 'GET /feed': createOutdatedFeedResponder() });
+  await connectSocket();
+  act(() =>
+    emitServerFrame({ type: 'message.created', messageId: 'message', authorId: 'teacher' }),
+  );
+  await advanceTime(5_000);
+
+  expect(screen.getByText('Bring a blanket.')).toBeOnTheScreen();
 });

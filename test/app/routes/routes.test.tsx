@@ -3,7 +3,7 @@ import { MainTabs } from '../../../src/navigation/MainTabs';
 import { FeedScreen } from '../../../src/screens/feed/FeedScreen';
 import { NOW } from '../schedule/builders';
 import { createMemoryDevice } from '../support/memoryDevice';
-import { renderApp } from '../support/renderApp';
+import { flushRequests, renderApp } from '../support/renderApp';
 import { responses, user } from './responses';
 
 // Each row has a route, its params, and a text that appears only once its data has loaded.
@@ -50,11 +50,6 @@ let consoleSpies;
 beforeEach(() => {
   consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 });
-
-/** A response can mount a component that sends another request, so this takes several passes. */
-async function flushRequests() {
-  for (let pass = 0; pass < 4; pass++) await act(() => jest.advanceTimersByTimeAsync(50));
-}
 
 async function launchApp(token = 'session-token', currentUser = user) {
   renderApp(createMemoryDevice(token).device, { ...responses, 'GET /me': currentUser });
