@@ -5,8 +5,8 @@ export const QUERY_STALE_TIME_MS = 15_000;
 export const OFFLINE_CACHE_MAX_BYTES = 1_000_000;
 
 /**
- * A refetch requests every cached page of a list in sequence before it shows new rows. This limit
- * applies to the offline cache, to a manual refresh and to a list that is no longer mounted.
+ * A refetch requests a list's pages in sequence before it shows new rows, so it requests at most
+ * this many. The offline cache, a manual refresh and a list that is no longer mounted keep no more.
  */
 export const MAX_RETAINED_PAGES = 5;
 

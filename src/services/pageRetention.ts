@@ -5,7 +5,7 @@ export function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data;
 }
 
-export function slicePages(data: InfiniteData<unknown>, pageCount: number): InfiniteData<unknown> {
+export function slicePages<Page>(data: InfiniteData<Page>, pageCount: number): InfiniteData<Page> {
   return { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) };
 }
 

@@ -1,6 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQueryResult } from '../../hooks/data/usePagedQuery';
 import { spacing } from '../../theme';
@@ -59,6 +66,17 @@ export function PagedListView<Row>({
     return query.refetch();
   });
 
+  // Rows can be derived from items, so the position is converted in proportion.
+  function reportScrollPosition(): void {
+    if (!listRef.current || !query.data || data.length === 0) return;
+    const rowIndex = listRef.current.getFirstVisibleIndex();
+    if (rowIndex >= 0) query.reportFirstVisibleItem((rowIndex * query.data.length) / data.length);
+  }
+
+  // The query can outlive an earlier list that was scrolled further down.
+  const reportTopPosition = useEffectEvent(() => query.reportFirstVisibleItem(0));
+  useEffect(() => reportTopPosition(), []);
+
   const canFetchNextPage = query.hasNextPage && !query.isFetching;
   const isLoaded = query.data !== undefined;
 
@@ -76,6 +94,10 @@ export function PagedListView<Row>({
       ref={listRef}
       data={data}
       refreshControl={refreshControl}
+      onScroll={event => {
+        reportScrollPosition();
+        listProps.onScroll?.(event);
+      }}
       onEndReached={() => {
         if (canFetchNextPage) void query.fetchNextPage();
       }}

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import type { FeedItem, PagedList } from '@unfurl/contract';
 import { fetchFeed } from '../../services/messages';
+import { slicePages } from '../../services/pageRetention';
 import { getFeedItemKey } from '../../utils/feedItems';
 import { useIsSocketAttemptSettled } from '../realtime/socketAttempt';
 import { useApi } from '../useApi';
@@ -63,11 +64,9 @@ export function useFeed(): Feed {
   });
 
   function reloadFirstPage(): Promise<unknown> {
-    queryClient.setQueryData<FeedData>(
-      queryKeys.feed,
-      data => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
-      { updatedAt: query.dataUpdatedAt },
-    );
+    queryClient.setQueryData<FeedData>(queryKeys.feed, data => data && slicePages(data, 1), {
+      updatedAt: query.dataUpdatedAt,
+    });
     return query.refetch({ throwOnError: true });
   }
 

@@ -1,13 +1,16 @@
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useQueryClient,
   type InfiniteData,
+  type Query,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { PagedList } from '@unfurl/contract';
 import { dropExcessPages } from '../../services/pageRetention';
+import { findSkippablePage, moveRefetchWindow } from '../../services/refetchWindow';
 
 interface PageRequest {
   /** Undefined for the first page. */
@@ -24,7 +27,10 @@ interface PagedQueryOptions<Item> {
 }
 
 /** `data` holds the items of all loaded pages. */
-export type PagedQueryResult<Item> = UseInfiniteQueryResult<Item[]>;
+export type PagedQueryResult<Item> = UseInfiniteQueryResult<Item[]> & {
+  /** Takes an index of `data`. A refetch of a long list requests only the pages around it. */
+  reportFirstVisibleItem: (itemIndex: number) => void;
+};
 
 function flattenPages<Item>(data: InfiniteData<PagedList<Item>>): Item[] {
   return data.pages.flatMap(page => page.items);
@@ -33,9 +39,16 @@ function flattenPages<Item>(data: InfiniteData<PagedList<Item>>): Item[] {
 export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQueryResult<Item> {
   const { queryKey, fetchPage, keepPreviousItems = false, enabled = true } = options;
   const queryClient = useQueryClient();
+
+  function findCachedQuery(): Query | undefined {
+    return queryClient.getQueryCache().get(hashKey(queryKey));
+  }
+
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam ?? undefined, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      findSkippablePage<Item>(findCachedQuery(), pageParam) ??
+      fetchPage({ cursor: pageParam ?? undefined, signal }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
@@ -45,9 +58,10 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuer
 
   return {
     ...query,
+    reportFirstVisibleItem: itemIndex => moveRefetchWindow(findCachedQuery(), itemIndex),
     // A manual refresh starts at, or returns to, the top of the list.
     refetch(refetchOptions) {
-      dropExcessPages(queryClient.getQueryCache().find({ queryKey }));
+      dropExcessPages(findCachedQuery());
       return query.refetch(refetchOptions);
     },
   };

@@ -1,3 +1,4 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { YogaEvent } from '@unfurl/contract';
 import { useRef, useState } from 'react';
 import { showErrorToast } from '../../../components/data';
@@ -16,7 +17,7 @@ interface DateSelectionState {
 
 /** Pages are in order of start, so an event in a zone further west can follow a later date. */
 export function isDateLoaded(
-  { data, hasNextPage }: PagedQueryResult<YogaEvent>,
+  { data, hasNextPage }: UseInfiniteQueryResult<YogaEvent[]>,
   date: string,
 ): boolean {
   const lastEvent = data?.at(-1);
@@ -30,7 +31,7 @@ export function useDateSelection(query: PagedQueryResult<YogaEvent>): DateSelect
 
   async function selectDate(date: string): Promise<void> {
     latestDateRef.current = date;
-    let result = query;
+    let result: UseInfiniteQueryResult<YogaEvent[]> = query;
     while (!isDateLoaded(result, date)) {
       setLoadingDate(date);
       result = await query.fetchNextPage({ cancelRefetch: false });
