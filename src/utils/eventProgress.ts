@@ -4,14 +4,21 @@ import { hasEventEnded, hasEventStarted } from './eventActions';
 import { countEventDays, getEventDate, isShownInDeviceTime } from './eventTimes';
 import { formatTimeUntil, getWallDate } from './times';
 
-/**
- * Returns the date at `now` on the clock that `event` is shown in. A phone at the venue follows its
- * clock changes. A phone elsewhere knows only the venue's UTC offset at the start.
- */
-function getCurrentEventDate(event: YogaEvent, now: Date): string {
-  if (isShownInDeviceTime(event)) return toCalendarDate(now);
-  const offsetMs = Date.parse(`${event.startLocal}:00Z`) - Date.parse(event.startAt);
+/** Returns the date at `now` on a clock that shows `wallTime` at `instant` and is never changed. */
+function getDateAtOffset(now: Date, wallTime: string, instant: string): string {
+  const offsetMs = Date.parse(`${wallTime}:00Z`) - Date.parse(instant);
   return getWallDate(new Date(now.getTime() + offsetMs).toISOString());
+}
+
+/**
+ * Returns the date at `now` on the clock that `event` is shown in. A phone away from the venue knows
+ * the venue's UTC offsets at the start and the end, but not when a clock change between them occurs.
+ * The result is null for the hour around midnight in which the two give different dates.
+ */
+function findCurrentEventDate(event: YogaEvent, now: Date): string | null {
+  if (isShownInDeviceTime(event)) return toCalendarDate(now);
+  const date = getDateAtOffset(now, event.startLocal, event.startAt);
+  return date === getDateAtOffset(now, event.endLocal, event.endAt) ? date : null;
 }
 
 /** "Day 3 of 7" for a `date` within an event of several days. */
@@ -25,6 +32,6 @@ export function formatEventDayNumber(event: YogaEvent, date: string): string {
 export function formatEventProgress(event: YogaEvent, now: Date): string {
   if (!hasEventStarted(event, now)) return `Starts ${formatTimeUntil(event.startAt, now)}`;
   if (hasEventEnded(event, now)) return 'Ended';
-  if (countEventDays(event) === 1) return 'Happening now';
-  return formatEventDayNumber(event, getCurrentEventDate(event, now));
+  const date = countEventDays(event) > 1 ? findCurrentEventDate(event, now) : null;
+  return date ? formatEventDayNumber(event, date) : 'Happening now';
 }

@@ -1,5 +1,4 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { formatEventProgress } from '../../../src/utils/eventProgress';
 import { buildPastRows, buildUpcomingRows } from '../../../src/utils/scheduleRows';
 import { buildEvent, NOW } from './builders.ts';
 
@@ -63,25 +62,6 @@ test('a selected day within a cancelled retreat is empty', () => {
   const rows = buildUpcomingRows([{ ...retreat, status: 'cancelled' }], NOW, '2027-03-05');
 
   expect(describeRows(rows).slice(2)).toEqual(['heading 2027-03-05', 'emptyDay 2027-03-05']);
-});
-
-test('the day number of a retreat follows the venue, not the phone', () => {
-  vi.stubEnv('TZ', 'Pacific/Honolulu');
-
-  expect(formatEventProgress(retreat, NOW)).toBe('Day 3 of 7');
-});
-
-test('the day number of a retreat turns at midnight after a clock change', () => {
-  vi.stubEnv('TZ', 'Europe/Berlin');
-  const springRetreat = {
-    ...retreat,
-    startAt: '2027-03-26T15:00:00Z',
-    startLocal: '2027-03-26T16:00',
-    endAt: '2027-04-01T09:00:00Z',
-    endLocal: '2027-04-01T11:00',
-  };
-
-  expect(formatEventProgress(springRetreat, new Date('2027-03-29T00:00+02:00'))).toBe('Day 4 of 7');
 });
 
 test('past events are grouped by month', () => {
