@@ -12,7 +12,7 @@ const EVENING_CLASS = {
   endAt: '2027-03-04T19:45',
   capacity: 12,
   description:
-    'An unhurried practice for anyone who has spent the day at a desk. We build a little heat, then settle into long, supported holds.\n\nAll levels are welcome. Mats, blocks and tea are provided.',
+    'An unhurried practice for anyone who has spent the day at a desk. We build a little heat, then settle into long, supported holds.\n\nAll levels are welcome. Mats, blocks and tea are provided. The playlist is at https://music.example.com/playlists/slow-flow-for-hips-and-shoulders.',
 };
 
 test('Event before booking', async ({ server, openEvent }) => {

@@ -4,6 +4,7 @@ import { useDevice } from '../../hooks/useDevice';
 import { isAddressHidden } from '../../utils/eventActions';
 import { Button } from '../common';
 import { showErrorToast } from '../data';
+import { useOpenUrl } from '../links/useOpenUrl';
 
 interface AttendButtonProps {
   event: YogaEvent;
@@ -13,6 +14,7 @@ interface AttendButtonProps {
 /** Join or Directions. It renders nothing while the viewer has no link or exact address. */
 export function AttendButton({ event, variant }: AttendButtonProps): ReactElement | null {
   const { links } = useDevice();
+  const openUrl = useOpenUrl();
   const { onlineUrl, lat, lng } = event;
 
   if (onlineUrl) {
@@ -22,7 +24,7 @@ export function AttendButton({ event, variant }: AttendButtonProps): ReactElemen
         icon="video-outline"
         variant={variant}
         compact
-        onPress={() => links.openUrl(onlineUrl).catch(showErrorToast)}
+        onPress={() => openUrl(onlineUrl)}
       />
     );
   }

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { MainTabs } from '../../../src/navigation/MainTabs';
 import { FeedScreen } from '../../../src/screens/feed/FeedScreen';
 import { NOW } from '../schedule/builders';
 import { createMemoryDevice } from '../support/memoryDevice';
 import { flushRequests, renderApp } from '../support/renderApp';
+import { openRoute } from './openRoute';
 import { responses, user } from './responses';
 
 // Each row has a route, its params, and a text that appears only once its data has loaded.
@@ -76,9 +77,7 @@ function expectCleanRender(expectedText) {
 test.each([...TAB_ROUTES, ...STACK_ROUTES])(
   '%s with params %j renders its data without a warning',
   async (name, params, expectedText) => {
-    await launchApp();
-    act(() => getNavigation(FeedScreen).navigate(name, params));
-    await flushRequests();
+    await openRoute(name, params);
 
     expectCleanRender(expectedText);
   },

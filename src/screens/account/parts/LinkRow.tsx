@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Icon, ListRow, showToast } from '../../../components/common';
-import { useDevice } from '../../../hooks/useDevice';
+import { Icon, ListRow } from '../../../components/common';
+import { useOpenUrl } from '../../../components/links/useOpenUrl';
 import type { IconName } from '../../../theme';
 
 interface LinkRowProps {
@@ -12,19 +12,12 @@ interface LinkRowProps {
 
 /** A row that opens `url` outside the app. */
 export function LinkRow({ url, ...rowProps }: LinkRowProps): ReactElement {
-  const { links } = useDevice();
-
-  function openLink(): void {
-    links
-      .openUrl(url)
-      .catch(() => showToast('No app on this phone can open that.', { tone: 'danger' }));
-  }
-
+  const openUrl = useOpenUrl();
   return (
     <ListRow
       {...rowProps}
       trailing={<Icon name="open-in-new" color="outline" />}
-      onPress={openLink}
+      onPress={() => openUrl(url)}
     />
   );
 }

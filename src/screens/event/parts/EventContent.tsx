@@ -1,6 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { Card, Section, Stack, Text } from '../../../components/common';
+import { Card, Section, Stack } from '../../../components/common';
 import { CancellationNote } from '../../../components/events/CancellationNote';
+import { LinkedText } from '../../../components/links/LinkedText';
 import { BookingCard } from './BookingCard';
 import { EventFacts } from './EventFacts';
 import { EventHeading } from './EventHeading';
@@ -14,7 +15,7 @@ function EventSections({ event, state, now }: EventPartProps): ReactElement {
     <>
       {event.description !== '' && (
         <Section title="About" gap="sm">
-          <Text selectable>{event.description}</Text>
+          <LinkedText text={event.description} />
         </Section>
       )}
       {event.seriesId !== null && (

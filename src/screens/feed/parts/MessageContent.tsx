@@ -1,7 +1,8 @@
 import type { Message } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { Card, Divider, FactRow, Icon, Section, Text, Touchable } from '../../../components/common';
+import { Card, Divider, FactRow, Icon, Section, Touchable } from '../../../components/common';
 import { EventRow, EventRowSkeleton } from '../../../components/events/EventRow';
+import { LinkedText } from '../../../components/links/LinkedText';
 import { PersonRow } from '../../../components/teachers/PersonRow';
 import { useEvent } from '../../../hooks/data/useEvent';
 import { useEventSearch } from '../../../hooks/data/useSearch';
@@ -51,7 +52,7 @@ export function MessageContent({ message }: { message: Message }): ReactElement 
           />
         </Touchable>
         <Divider />
-        <Text selectable>{message.text}</Text>
+        <LinkedText text={message.text} />
         {message.imageUrl ? <UncroppedPhoto url={message.imageUrl} /> : null}
         <FactRow
           icon="account-multiple-outline"

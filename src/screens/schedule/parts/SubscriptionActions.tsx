@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FactRow, ListGroup, ListRow } from '../../../components/common';
 import { showErrorToast } from '../../../components/data';
+import { useOpenUrl } from '../../../components/links/useOpenUrl';
 import type { SubscriptionChange } from '../../../hooks/data/useCalendarSubscription';
 import { useDevice } from '../../../hooks/useDevice';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -15,7 +16,8 @@ export function SubscriptionActions({
   url,
   onRequestChange,
 }: SubscriptionActionsProps): ReactElement {
-  const { platform, links, sharing } = useDevice();
+  const { platform, sharing } = useDevice();
+  const openUrl = useOpenUrl();
   const isOffline = useIsOffline();
 
   return (
@@ -24,7 +26,7 @@ export function SubscriptionActions({
         <ListRow
           icon="calendar-sync-outline"
           label={platform === 'ios' ? 'Subscribe in Calendar' : 'Subscribe in Google Calendar'}
-          onPress={() => links.openUrl(buildSubscribeUrl(url, platform)).catch(showErrorToast)}
+          onPress={() => openUrl(buildSubscribeUrl(url, platform))}
         />
         <ListRow
           icon="link-variant"

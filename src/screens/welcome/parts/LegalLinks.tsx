@@ -1,19 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button, Row, Stack, Text } from '../../../components/common';
-import { showErrorToast } from '../../../components/data';
+import { useOpenUrl } from '../../../components/links/useOpenUrl';
 import { useServerConfig } from '../../../hooks/data/useServerConfig';
-import { useDevice } from '../../../hooks/useDevice';
 
 function LinkButton({ label, url }: { label: string; url: string }): ReactElement {
-  const { links } = useDevice();
-  return (
-    <Button
-      label={label}
-      variant="text"
-      compact
-      onPress={() => links.openUrl(url).catch(showErrorToast)}
-    />
-  );
+  const openUrl = useOpenUrl();
+  return <Button label={label} variant="text" compact onPress={() => openUrl(url)} />;
 }
 
 export function LegalLinks(): ReactElement {

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Text, Touchable } from '../../../../components/common';
+import { LinkedText } from '../../../../components/links/LinkedText';
 import { removeBlankLines } from '../../../../utils/text';
 
 const EXCERPT_LINE_COUNT = 3;
@@ -12,11 +13,7 @@ export function TeacherBio({ bio }: { bio: string }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (isExpanded || bio.length <= MAX_SHORT_BIO_LENGTH) {
-    return (
-      <Text selectable variant="detail" align="center">
-        {bio}
-      </Text>
-    );
+    return <LinkedText text={bio} variant="detail" align="center" />;
   }
   return (
     <Touchable feedback="row" onPress={() => setIsExpanded(true)}>
