@@ -1,5 +1,5 @@
 import type { Message, Teacher, YogaEvent } from '@unfurl/contract';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import {
   listContentStyle,
@@ -36,6 +36,8 @@ export function TeacherContent({ teacher, ...listProps }: TeacherContentProps): 
   const eventsQuery = useEventSearch({ teacherId: teacher.id });
   const messagesQuery = useTeacherMessages(teacher.id);
   const query = section === 'events' ? eventsQuery : messagesQuery;
+  // The list measures its rows before it paints, so they come in a second render.
+  const showsRows = useDeferredValue(true, false);
 
   function renderItem({ item }: { item: YogaEvent | Message }): ReactElement {
     if ('author' in item) return <MessageCard message={item} now={now} onPress={openMessage} />;
@@ -48,7 +50,7 @@ export function TeacherContent({ teacher, ...listProps }: TeacherContentProps): 
     <PagedListView<YogaEvent | Message>
       {...listProps}
       query={query}
-      data={query.data}
+      data={showsRows ? query.data : undefined}
       keyExtractor={item => item.id}
       getItemType={() => section}
       renderItem={renderItem}
@@ -66,8 +68,10 @@ export function TeacherContent({ teacher, ...listProps }: TeacherContentProps): 
           </Stack>
         </View>
       }
-      skeleton={section === 'events' ? <EventRowSkeleton /> : <MessageCardSkeleton />}
-      empty={<TeacherEmptyCard section={section} following={teacher.following} />}
+      skeleton={
+        showsRows && (section === 'events' ? <EventRowSkeleton /> : <MessageCardSkeleton />)
+      }
+      empty={showsRows && <TeacherEmptyCard section={section} following={teacher.following} />}
     />
   );
 }
