@@ -56,9 +56,11 @@ export function moveRefetchWindow(query: Query | undefined, visibleItemIndex: nu
     query.setState({ data: slicePages(data, pageCount) });
   }
 
-  // A fetch in progress has the previous window, and would restore the dropped pages.
-  const hasOutdatedFetch = isAboveWindow && query.state.fetchStatus === 'fetching';
-  if (hasOutdatedFetch || data.pages[visibleIndex]?.isStale) {
+  // A fetch in progress would restore the dropped pages. In an unchanged window, a refetch in
+  // progress already covers the stale page.
+  const isFetching = query.state.fetchStatus === 'fetching';
+  const isRefetching = isFetching && !query.state.fetchMeta?.fetchMore;
+  if ((isAboveWindow && isFetching) || (data.pages[visibleIndex]?.isStale && !isRefetching)) {
     // A failure is stored in the query's state.
     query.fetch(undefined, { cancelRefetch: true }).catch(() => undefined);
   }

@@ -91,3 +91,18 @@ test('scrolling to the top during a refetch restarts it there', async () => {
 
   expect(pageIndices).toEqual([0, 1, 2, 3, 4]);
 });
+
+test('scrolling to the top through skipped pages does not restart a manual refresh', async () => {
+  await scrollToPage(19);
+  await invalidateList();
+
+  const pageIndices = await recordRequests(async () => {
+    list.current.refetch();
+    for (const pageIndex of [4, 2, 0]) {
+      await Promise.resolve();
+      list.current.reportFirstVisibleItem(pageIndex * PAGE_SIZE);
+    }
+  });
+
+  expect(pageIndices).toEqual([0, 1, 2, 3, 4]);
+});
