@@ -1,5 +1,6 @@
 import type { YogaEvent } from '@unfurl/contract';
 
+/** Equals the database's rounding, which a draft cannot get from the server. A test compares them. */
 function roundCoordinate(degrees: number | null): number | null {
   return degrees === null ? null : Math.round(degrees * 100) / 100;
 }

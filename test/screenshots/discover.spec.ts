@@ -111,6 +111,7 @@ test('Teacher profile and Following', async ({ server, openApp }) => {
 test('Teacher profile: empty states', async ({ server, openApp }) => {
   const teacher = await createTeacher(server, {
     displayName: 'Maximiliane Featherstonehaugh-Krishnamurti',
+    bio: 'Back from a sabbatical soon. Until then, practise with me at https://example.com/videos.',
     styles: ['hatha', 'vinyasa', 'yin', 'ashtanga', 'kundalini', 'restorative', 'power', 'iyengar'],
   });
   const page = await openApp(await createUser(server), { link: `unfurl://teachers/${teacher.id}` });

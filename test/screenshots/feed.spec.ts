@@ -34,7 +34,7 @@ async function createPosts(server) {
   const { url: imageUrl } = await getBody(teacher.post('/photos', buildPhotoForm(jpeg)));
   await messageFollowers(
     teacher,
-    'This was the view from the mat on the last morning of our retreat. Thank you all for coming.\n\nThis week, try one slow breath before you pick up your phone. That counts as practice.',
+    'This was the view from the mat on the last morning of our retreat. Thank you all for coming.\n\nThis week, try one slow breath before you pick up your phone. That counts as practice. There is more at https://example.com/one-breath.',
     { imageUrl },
   );
   server.clock.advanceBy({ hours: 3 });

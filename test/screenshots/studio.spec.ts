@@ -128,6 +128,25 @@ test('Managing an event', async ({ server, openApp }) => {
   await captureScreen(page, 'editor-move');
 });
 
+test('Previewing an event', async ({ server, openApp }) => {
+  const teacher = await createTeacher(server);
+  const event = await createEvent(teacher, {
+    title: 'Yin in my living room',
+    styles: ['yin'],
+    venueName: 'My home',
+    addressPrivate: true,
+  });
+  const page = await openApp(teacher);
+  await openTab(page, 'Studio');
+  await openOwnEvent(page, event.title);
+  await pressButton(page, 'Preview as a student');
+  await expect(page.getByText('Address shown after booking')).toBeVisible();
+  await captureScreen(page, 'event-preview');
+
+  await scrollToHeading(page, 'Getting there');
+  await captureScreen(page, 'event-preview-venue');
+});
+
 test('A first event', async ({ server, openApp }) => {
   await loadTestPlaces(server);
   const page = await openApp(await createTeacher(server));
