@@ -1,3 +1,4 @@
+export { MutationDialog } from './MutationDialog';
 export { OfflineBar } from './OfflineBar';
 export { PagedListView } from './PagedListView';
 export { QueryView } from './QueryView';

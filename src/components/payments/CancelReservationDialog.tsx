@@ -1,8 +1,8 @@
 import type { Booking } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { useCancelReservation } from '../../hooks/data/useCancelReservation';
-import { getErrorMessage } from '../../services/requestError';
-import { ConfirmDialog, showToast } from '../common';
+import { showToast } from '../common';
+import { MutationDialog } from '../data';
 
 interface CancelReservationDialogProps {
   /** A confirmed booking or a live hold. */
@@ -35,27 +35,21 @@ export function CancelReservationDialog({
   const isHold = booking.status === 'pending_payment' || booking.status === 'failed';
   const bookingTexts = booking.amountMinor > 0 ? PAID_BOOKING_TEXTS : FREE_BOOKING_TEXTS;
 
-  function closeDialog(): void {
-    cancellation.reset();
-    onClose();
-  }
-
   function reportSuccess(): void {
-    closeDialog();
+    onClose();
     showToast(isHold ? 'Place released' : 'Booking cancelled');
   }
 
   return (
-    <ConfirmDialog
+    <MutationDialog
       {...(isHold ? HOLD_TEXTS : bookingTexts)}
       visible={visible}
       icon="calendar-remove-outline"
       cancelLabel="Keep my place"
       destructive
-      busy={cancellation.isPending}
-      error={cancellation.error && getErrorMessage(cancellation.error)}
+      mutation={cancellation}
       onConfirm={() => cancellation.mutate(booking, { onSuccess: reportSuccess })}
-      onCancel={closeDialog}
+      onCancel={onClose}
     />
   );
 }

@@ -2,9 +2,8 @@ import { formatMoney, needsTeacherAction, type Refund } from '@unfurl/contract';
 import { useState, type ReactElement } from 'react';
 import { useRefundAction } from '../../hooks/data/useRefunds';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { getErrorMessage } from '../../services/requestError';
-import { Button, ConfirmDialog, showToast, Stack } from '../common';
-import { showErrorToast } from '../data';
+import { Button, showToast, Stack } from '../common';
+import { MutationDialog, showErrorToast } from '../data';
 
 interface RefundActionsProps {
   refund: Refund;
@@ -47,15 +46,14 @@ export function RefundActions({ refund, studentName }: RefundActionsProps): Reac
         disabled={isOffline || retry.isPending}
         onPress={() => setIsDialogOpen(true)}
       />
-      <ConfirmDialog
+      <MutationDialog
         visible={isDialogOpen}
         icon="hand-coin-outline"
         title={`Did you repay ${amount}?`}
         message={`We’ll tell ${studentName} that you repaid them yourself. ${consequence}`}
         confirmLabel="Mark as repaid"
         cancelLabel="Not yet"
-        busy={repayment.isPending}
-        error={repayment.error && getErrorMessage(repayment.error)}
+        mutation={repayment}
         onConfirm={() => repayment.mutate(refund.id, { onSuccess: () => setIsDialogOpen(false) })}
         onCancel={() => setIsDialogOpen(false)}
       />

@@ -1,9 +1,9 @@
 import type { PersonSummary } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { useSetBlocked } from '../../hooks/data/useSafety';
-import { getErrorMessage } from '../../services/requestError';
 import { formatPersonName } from '../../utils/names';
-import { ConfirmDialog, showToast } from '../common';
+import { showToast } from '../common';
+import { MutationDialog } from '../data';
 
 export type BlockAction = 'block' | 'unblock';
 
@@ -39,23 +39,17 @@ export function BlockDialog({ visible, action, person, onClose }: BlockDialogPro
     showToast(`${name} is ${result}`);
   }
 
-  function handleCancel(): void {
-    setBlocked.reset();
-    onClose();
-  }
-
   return (
-    <ConfirmDialog
+    <MutationDialog
       visible={visible}
       icon={isBlocking ? 'account-cancel-outline' : 'account-check-outline'}
       title={`${verb} ${name}?`}
       message={message}
       confirmLabel={verb}
       destructive={isBlocking}
-      busy={setBlocked.isPending}
-      error={setBlocked.error && getErrorMessage(setBlocked.error)}
+      mutation={setBlocked}
       onConfirm={() => setBlocked.mutate(isBlocking, { onSuccess: handleSuccess })}
-      onCancel={handleCancel}
+      onCancel={onClose}
     />
   );
 }

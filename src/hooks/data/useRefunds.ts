@@ -10,6 +10,7 @@ const KEYS_WITH_REFUNDS = [
   queryKeys.registrations,
   queryKeys.schedule,
   queryKeys.event,
+  queryKeys.deletionBlockers,
 ];
 
 /** The refunds that the signed-in teacher still owes. */
@@ -31,8 +32,4 @@ export function useRefundAction(action: RefundAction): UseMutationResult<Refund,
       for (const queryKey of KEYS_WITH_REFUNDS) void queryClient.invalidateQueries({ queryKey });
     },
   });
-}
-
-export function useWaiveRefund(): UseMutationResult<Refund, Error, string> {
-  return useRefundAction('waive');
 }

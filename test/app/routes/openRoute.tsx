@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { FeedScreen } from '../../../src/screens/feed/FeedScreen';
 import { NOW } from '../schedule/builders';
 import { createMemoryDevice } from '../support/memoryDevice';
@@ -14,4 +14,11 @@ export async function openRoute(name, params = undefined, responseOverrides = {}
   act(() => screen.UNSAFE_getByType(FeedScreen).props.navigation.navigate(name, params));
   await flushRequests();
   return phone;
+}
+
+/** Presses the topmost button called `name`, and waits for its requests and transitions. */
+export async function pressButton(name) {
+  await userEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await flushRequests();
+  await flushRequests();
 }

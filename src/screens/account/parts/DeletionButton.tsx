@@ -1,16 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { Button, ConfirmDialog, showToast } from '../../../components/common';
+import { Button, showToast } from '../../../components/common';
+import { MutationDialog } from '../../../components/data';
 import { useDeleteUser } from '../../../hooks/data/useAccount';
-import { getErrorMessage, hasErrorCode } from '../../../services/requestError';
+import { hasErrorCode } from '../../../services/requestError';
 
 export function DeletionButton({ disabled }: { disabled: boolean }): ReactElement {
   const deleteUser = useDeleteUser();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function openDialog(): void {
-    deleteUser.reset();
-    setIsConfirming(true);
-  }
 
   // Success unmounts this component, after which the callbacks of `mutate` would not run.
   async function confirmDeletion(): Promise<void> {
@@ -25,8 +21,13 @@ export function DeletionButton({ disabled }: { disabled: boolean }): ReactElemen
 
   return (
     <>
-      <Button label="Delete my account" variant="danger" disabled={disabled} onPress={openDialog} />
-      <ConfirmDialog
+      <Button
+        label="Delete my account"
+        variant="danger"
+        disabled={disabled}
+        onPress={() => setIsConfirming(true)}
+      />
+      <MutationDialog
         visible={isConfirming}
         icon="trash-can-outline"
         title="Delete your account?"
@@ -34,8 +35,7 @@ export function DeletionButton({ disabled }: { disabled: boolean }): ReactElemen
         confirmLabel="Delete for good"
         cancelLabel="Keep my account"
         destructive
-        busy={deleteUser.isPending}
-        error={deleteUser.error && getErrorMessage(deleteUser.error)}
+        mutation={deleteUser}
         onConfirm={confirmDeletion}
         onCancel={() => setIsConfirming(false)}
       />

@@ -1,19 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { ConfirmDialog, ListRow } from '../../../components/common';
-import { queryKeys } from '../../../hooks/data/queryKeys';
-import { useWaiveRefund } from '../../../hooks/data/useRefunds';
-import { getErrorMessage } from '../../../services/requestError';
+import { ListRow } from '../../../components/common';
+import { MutationDialog } from '../../../components/data';
+import { useRefundAction } from '../../../hooks/data/useRefunds';
 
 export function WaiveRefundRow({ refundId }: { refundId: string }): ReactElement {
-  const queryClient = useQueryClient();
-  const waiveRefund = useWaiveRefund();
+  const waiveRefund = useRefundAction('waive');
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function handleWaived(): void {
-    setIsConfirming(false);
-    void queryClient.invalidateQueries({ queryKey: queryKeys.deletionBlockers });
-  }
 
   return (
     <>
@@ -24,16 +16,15 @@ export function WaiveRefundRow({ refundId }: { refundId: string }): ReactElement
         trailing={null}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
+      <MutationDialog
         visible={isConfirming}
         title="Stop waiting for this refund?"
         message="We’ll stop following it up, so you may not get the money back. This can’t be undone."
         confirmLabel="Stop waiting"
         cancelLabel="Keep waiting"
         destructive
-        busy={waiveRefund.isPending}
-        error={waiveRefund.error && getErrorMessage(waiveRefund.error)}
-        onConfirm={() => waiveRefund.mutate(refundId, { onSuccess: handleWaived })}
+        mutation={waiveRefund}
+        onConfirm={() => waiveRefund.mutate(refundId, { onSuccess: () => setIsConfirming(false) })}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ConfirmDialog, showToast } from '../../../components/common';
+import { showToast } from '../../../components/common';
+import { MutationDialog } from '../../../components/data';
 import { useDeleteMessage } from '../../../hooks/data/useMessages';
-import { getErrorMessage } from '../../../services/requestError';
 
 interface DeleteMessageDialogProps {
   /** Null hides the dialog. */
@@ -17,19 +17,14 @@ export function DeleteMessageDialog({
 }: DeleteMessageDialogProps): ReactElement {
   const deletion = useDeleteMessage();
 
-  function closeDialog(): void {
-    deletion.reset();
-    onClose();
-  }
-
   function finishDeletion(): void {
-    closeDialog();
+    onClose();
     showToast('Message deleted');
     onDeleted?.();
   }
 
   return (
-    <ConfirmDialog
+    <MutationDialog
       visible={messageId !== null}
       icon="trash-can-outline"
       title="Delete this message?"
@@ -37,10 +32,9 @@ export function DeleteMessageDialog({
       confirmLabel="Delete message"
       cancelLabel="Keep it"
       destructive
-      busy={deletion.isPending}
-      error={deletion.error && getErrorMessage(deletion.error)}
+      mutation={deletion}
       onConfirm={() => messageId && deletion.mutate(messageId, { onSuccess: finishDeletion })}
-      onCancel={closeDialog}
+      onCancel={onClose}
     />
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ConfirmDialog, showToast } from '../../../components/common';
+import { showToast } from '../../../components/common';
+import { MutationDialog } from '../../../components/data';
 import {
   useChangeCalendarSubscription,
   type SubscriptionChange,
 } from '../../../hooks/data/useCalendarSubscription';
-import { getErrorMessage } from '../../../services/requestError';
 
 const DIALOG_TEXTS = {
   issue: {
@@ -35,26 +35,20 @@ export function SubscriptionDialog({
   const mutation = useChangeCalendarSubscription();
   const { successMessage, ...texts } = DIALOG_TEXTS[change];
 
-  function closeDialog(): void {
-    mutation.reset();
-    onClose();
-  }
-
   function reportSuccess(): void {
-    closeDialog();
+    onClose();
     showToast(successMessage);
   }
 
   return (
-    <ConfirmDialog
+    <MutationDialog
       {...texts}
       visible={visible}
       icon="link-variant-off"
       destructive
-      busy={mutation.isPending}
-      error={mutation.error && getErrorMessage(mutation.error)}
+      mutation={mutation}
       onConfirm={() => mutation.mutate(change, { onSuccess: reportSuccess })}
-      onCancel={closeDialog}
+      onCancel={onClose}
     />
   );
 }

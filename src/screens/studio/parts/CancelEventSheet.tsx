@@ -67,7 +67,13 @@ export function CancelEventSheet({ event, visible, onClose }: EventDialogProps):
   );
 
   return (
-    <Sheet visible={visible} title="Cancel this event?" footer={footer} onClose={onClose}>
+    <Sheet
+      visible={visible}
+      title="Cancel this event?"
+      footer={footer}
+      onClose={onClose}
+      onClosed={() => cancellation.isError && cancellation.reset()}
+    >
       <Stack gap="lg">
         <ScopeOptions event={event} value={scope.value} onChange={scope.onChange} />
         <ImpactNotice stats={stats} describeImpact={describeCancellationImpact} />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ConfirmDialog, showToast } from '../../../components/common';
+import { showToast } from '../../../components/common';
+import { MutationDialog } from '../../../components/data';
 import { useCancelEvent } from '../../../hooks/data/useEventMutations';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
-import { getErrorMessage } from '../../../services/requestError';
 import type { EventDialogProps } from './eventDialogProps';
 
 export function DeleteDraftDialog({ event, visible, onClose }: EventDialogProps): ReactElement {
@@ -16,7 +16,7 @@ export function DeleteDraftDialog({ event, visible, onClose }: EventDialogProps)
   }
 
   return (
-    <ConfirmDialog
+    <MutationDialog
       visible={visible}
       icon="trash-can-outline"
       title="Delete this draft?"
@@ -28,8 +28,7 @@ export function DeleteDraftDialog({ event, visible, onClose }: EventDialogProps)
       confirmLabel="Delete draft"
       cancelLabel="Keep it"
       destructive
-      busy={deletion.isPending}
-      error={deletion.error && getErrorMessage(deletion.error)}
+      mutation={deletion}
       onConfirm={() =>
         deletion.mutate({ scope: 'following', note: null }, { onSuccess: handleSuccess })
       }
