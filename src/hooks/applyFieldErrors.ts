@@ -1,4 +1,4 @@
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { RequestError } from '../services/requestError';
 
 /**
@@ -15,7 +15,7 @@ export function applyFieldErrors<Values extends FieldValues>(
   const values = form.getValues();
   const fieldErrors = Object.entries(error.details.fields ?? {})
     .map(([field, message]) => ({ name: fieldNames[field] ?? (field as Path<Values>), message }))
-    .filter(({ name }) => name in values);
+    .filter(({ name }) => get(values, name) !== undefined);
 
   fieldErrors.forEach(({ name, message }, index) =>
     form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 }),

@@ -39,12 +39,15 @@ function useApplyUser(): (user: User) => void {
 
 export function useSaveProfile(): UseMutationResult<User, Error, ProfileChanges> {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useMutation({
     async mutationFn({ details, teacherProfile }: ProfileChanges) {
       const user = await patchCurrentUser(api, details);
       return teacherProfile ? saveTeacherProfile(api, teacherProfile) : user;
     },
     onSuccess: useApplyUser(),
+    // `details` may have been saved before `teacherProfile` was refused.
+    onError: () => void queryClient.invalidateQueries({ queryKey: queryKeys.me }),
   });
 }
 

@@ -14,12 +14,13 @@ export function ProfilePhotoField({
   onUploadingChange,
 }: ProfilePhotoFieldProps): ReactElement {
   const { displayName } = useCurrentUser();
-  const { field } = useController({ control: form.control, name: 'details.photoUrl' });
+  const { field, fieldState } = useController({ control: form.control, name: 'details.photoUrl' });
   return (
     <PhotoField
       variant="avatar"
       personName={displayName}
       value={field.value}
+      error={fieldState.error?.message}
       onChange={field.onChange}
       onUploadingChange={onUploadingChange}
     />

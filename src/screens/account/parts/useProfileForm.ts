@@ -6,6 +6,7 @@ import * as yup from 'yup';
 import { showToast, type Action } from '../../../components/common';
 import { showErrorToast } from '../../../components/data';
 import { useDiscardConfirmation } from '../../../components/forms/useDiscardConfirmation';
+import { applyFieldErrors } from '../../../hooks/applyFieldErrors';
 import { useSaveProfile, type ProfileChanges } from '../../../hooks/data/useAccount';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 
@@ -14,6 +15,14 @@ const profileFormSchema = yup.object({
   teacherProfile: teacherProfileSchema.nullable(),
 });
 
+/** Maps each server field to the form field that can show its error. */
+const FORM_FIELD_NAMES = {
+  displayName: 'details.displayName',
+  photoUrl: 'details.photoUrl',
+  bio: 'teacherProfile.bio',
+  primaryCity: 'teacherProfile.primaryCity',
+} as const;
+
 export type ProfileForm = UseFormReturn<ProfileChanges>;
 
 interface ProfileFormState {
@@ -21,6 +30,11 @@ interface ProfileFormState {
   saveAction: Omit<Action, 'label'>;
   setIsUploading: (isUploading: boolean) => void;
   discardDialog: ReactElement;
+}
+
+/** An invalid field may be scrolled out of view. */
+function showInvalidFieldsToast(): void {
+  showToast('Check the marked fields', { tone: 'danger' });
 }
 
 /** The form that Edit profile and teacher set-up share. */
@@ -41,10 +55,14 @@ export function useProfileForm(
     onSaved();
   }
 
+  function handleError(error: Error): void {
+    if (applyFieldErrors(error, form, FORM_FIELD_NAMES)) showInvalidFieldsToast();
+    else showErrorToast(error);
+  }
+
   const submitForm = form.handleSubmit(
-    changes => saveProfile.mutate(changes, { onSuccess: handleSaved, onError: showErrorToast }),
-    // The invalid field may be scrolled out of view.
-    () => showToast('Check the marked fields', { tone: 'danger' }),
+    changes => saveProfile.mutate(changes, { onSuccess: handleSaved, onError: handleError }),
+    showInvalidFieldsToast,
   );
 
   const saveAction = {
