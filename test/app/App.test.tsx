@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createMemoryDevice } from './support/memoryDevice';
+import { mockPlatform } from './support/platform';
 import { renderApp } from './support/renderApp';
 
 const student = {
@@ -54,4 +56,18 @@ describe('a screen opens over the tabs', () => {
 
     expect(await screen.findByRole('button', { name: 'Back' })).toBeOnTheScreen();
   });
+});
+
+test('Android’s back button returns from the code to the address', async () => {
+  mockPlatform('android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  renderApp(createMemoryDevice().device, { 'POST /auth/codes': { challengeId: 'challenge' } });
+  fireEvent.changeText(await screen.findByLabelText('E-mail address'), student.email);
+  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await screen.findByLabelText('Six-digit code');
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  act(() => void handleBackPress());
+
+  expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue(student.email);
 });

@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import type { SentCode } from '../../../hooks/data/useSignIn';
+import { useAndroidBackHandler } from '../../../hooks/useAndroidBackHandler';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 
@@ -22,6 +23,8 @@ export function EmailSignIn({
 }: EmailSignInProps): ReactElement {
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
   const [previousEmail, setPreviousEmail] = useState(initialEmail);
+  const showEmailForm = useCallback(() => setSentCode(null), []);
+  useAndroidBackHandler(sentCode ? showEmailForm : null);
 
   function handleCodeSent(code: SentCode): void {
     setSentCode(code);
@@ -34,7 +37,7 @@ export function EmailSignIn({
         sentCode={sentCode}
         linkToken={linkToken}
         onCodeSent={handleCodeSent}
-        onChangeEmail={() => setSentCode(null)}
+        onChangeEmail={showEmailForm}
       />
     );
   }
