@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { hasErrorCode } from '../../services/requestError';
+import { getAvailableData } from './getAvailableData';
 import { QueryFallback, type QueryStatus } from './QueryFallback';
 
 interface QueryViewProps<Data> {
@@ -8,10 +8,7 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Cached data stays visible after a failed refetch, unless the server reports that it is gone. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
-  if (query.data === undefined || hasErrorCode(query.error, 'not_found')) {
-    return <QueryFallback query={query} skeleton={skeleton} />;
-  }
-  return children(query.data);
+  const data = getAvailableData(query);
+  return data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : children(data);
 }

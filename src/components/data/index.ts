@@ -1,3 +1,4 @@
+export { getAvailableData } from './getAvailableData';
 export { MutationDialog } from './MutationDialog';
 export { OfflineBar } from './OfflineBar';
 export { PagedListView } from './PagedListView';

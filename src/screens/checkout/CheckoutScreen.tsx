@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { isLiveHold } from '@unfurl/contract';
 import { useEffect, type ReactElement } from 'react';
 import { Page, TopBar } from '../../components/common';
-import { OfflineBar, QueryView } from '../../components/data';
+import { getAvailableData, OfflineBar, QueryView } from '../../components/data';
 import { useWatchedEvent } from '../../hooks/data/useWatchedEvent';
 import { useNow } from '../../hooks/useNow';
 import type { StackScreenProps } from '../../types/routes';
@@ -17,7 +17,8 @@ export function CheckoutScreen({ navigation, route }: StackScreenProps<'Checkout
   const eventQuery = useWatchedEvent(eventId);
   const now = useNow();
   const isFocused = useIsFocused();
-  const booking = eventQuery.data?.myBooking;
+  const availableEvent = getAvailableData(eventQuery);
+  const booking = availableEvent?.myBooking;
   const isConfirmed = booking?.status === 'confirmed';
   const holdId = booking && isLiveHold(booking, now) ? booking.id : null;
 
@@ -37,7 +38,7 @@ export function CheckoutScreen({ navigation, route }: StackScreenProps<'Checkout
           <OfflineBar updatedAt={eventQuery.dataUpdatedAt} />
         </>
       }
-      footer={eventQuery.data && <ReserveFooter event={eventQuery.data} now={now} />}
+      footer={availableEvent && <ReserveFooter event={availableEvent} now={now} />}
     >
       <QueryView query={eventQuery} skeleton={<EventSummarySkeleton />}>
         {event => (

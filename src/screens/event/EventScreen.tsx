@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Page, TopBar } from '../../components/common';
-import { OfflineBar, QueryView } from '../../components/data';
+import { getAvailableData, OfflineBar, QueryView } from '../../components/data';
 import { useWatchedEvent } from '../../hooks/data/useWatchedEvent';
 import { useCurrentUser } from '../../hooks/useSession';
-import { hasErrorCode } from '../../services/requestError';
 import type { StackScreenProps } from '../../types/routes';
 import { getEventActionState } from '../../utils/eventActions';
 import { ActionBar } from './parts/ActionBar';
@@ -16,7 +15,7 @@ export function EventScreen({ route }: StackScreenProps<'Event'>): ReactElement 
   const user = useCurrentUser();
   const eventQuery = useWatchedEvent(route.params.eventId);
   const now = useEventClock(eventQuery);
-  const event = hasErrorCode(eventQuery.error, 'not_found') ? undefined : eventQuery.data;
+  const event = getAvailableData(eventQuery);
   const partProps = event && { event, now, state: getEventActionState(event, user.id, now) };
 
   return (

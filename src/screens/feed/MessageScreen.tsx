@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { Page, TopBar } from '../../components/common';
-import { OfflineBar, QueryView } from '../../components/data';
+import { getAvailableData, OfflineBar, QueryView } from '../../components/data';
 import { MessageCardSkeleton } from '../../components/messages/MessageCard';
 import { useEntity } from '../../hooks/data/useEntity';
-import { hasErrorCode } from '../../services/requestError';
 import type { StackScreenProps } from '../../types/routes';
 import { MessageActions } from './parts/MessageActions';
 import { MessageContent } from './parts/MessageContent';
 
 export function MessageScreen({ route }: StackScreenProps<'Message'>): ReactElement {
   const query = useEntity('message', route.params.messageId);
-  const availableMessage = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
+  const availableMessage = getAvailableData(query);
 
   const header = (
     <>

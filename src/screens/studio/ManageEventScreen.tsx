@@ -1,7 +1,7 @@
 import type { YogaEvent } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import { Button, Page, TopBar } from '../../components/common';
-import { OfflineBar, QueryView, useRefreshControl } from '../../components/data';
+import { getAvailableData, OfflineBar, QueryView, useRefreshControl } from '../../components/data';
 import { EventCardSkeleton } from '../../components/events/EventCard';
 import { ShareButton } from '../../components/sharing/ShareButton';
 import { useEvent } from '../../hooks/data/useEvent';
@@ -33,10 +33,11 @@ function MainAction({ event, now }: { event: YogaEvent; now: Date }): ReactEleme
 
 export function ManageEventScreen({ route }: StackScreenProps<'ManageEvent'>): ReactElement {
   const query = useEvent(route.params.eventId);
+  const availableEvent = getAvailableData(query);
   const refreshControl = useRefreshControl(query.refetch);
   const now = useNow();
-  const shareButton = query.data?.status === 'published' && (
-    <ShareButton collection="events" id={query.data.id} title={query.data.title} />
+  const shareButton = availableEvent?.status === 'published' && (
+    <ShareButton collection="events" id={availableEvent.id} title={availableEvent.title} />
   );
 
   return (
@@ -49,7 +50,7 @@ export function ManageEventScreen({ route }: StackScreenProps<'ManageEvent'>): R
           <OfflineBar updatedAt={query.dataUpdatedAt} />
         </>
       }
-      footer={query.data && <MainAction event={query.data} now={now} />}
+      footer={availableEvent && <MainAction event={availableEvent} now={now} />}
     >
       <QueryView query={query} skeleton={<EventCardSkeleton count={1} />}>
         {event => (
