@@ -7,3 +7,8 @@ export function joinParts(parts: (string | false | null | undefined)[], separato
 export function removeBlankLines(text: string): string {
   return text.replace(/\n\s*\n/g, '\n');
 }
+
+/** Removes case and accents, for comparing `text` with what a person types. */
+export function foldText(text: string): string {
+  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+}

@@ -1,4 +1,5 @@
 import type { GeoPoint, Place } from '@unfurl/contract';
+import { foldText } from './text';
 
 const MAX_SUGGESTION_COUNT = 4;
 // The text after the last comma, without its leading spaces.
@@ -24,10 +25,6 @@ export function selectVenueSuggestions(places: Place[]): Place[] {
   const buildings = places.filter(({ precision }) => precision === 'address');
   const areas = places.filter(({ precision }) => precision !== 'region' && precision !== 'country');
   return (buildings.length > 0 ? buildings : areas).slice(0, MAX_SUGGESTION_COUNT);
-}
-
-function foldText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }
 
 /** Keeps the text before the last comma, which may be a floor or a street that `place` lacks. */

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { foldText } from '../../utils/text';
 import { Stack } from './Layout';
 import { OptionRow } from './OptionRow';
 import type { Option, OptionValue } from './options';
@@ -25,9 +26,8 @@ function matchesQuery(
   { label, description = '' }: SelectOption<OptionValue>,
   query: string,
 ): boolean {
-  const text = `${label} ${description}`.toLowerCase();
-  return query
-    .toLowerCase()
+  const text = foldText(`${label} ${description}`);
+  return foldText(query)
     .split(' ')
     .every(word => text.includes(word));
 }
