@@ -5,8 +5,7 @@ import type { ReportTargetType, SchedulePeriod } from '@unfurl/contract';
 export type TabRoutes = {
   Feed: undefined;
   Discover: undefined;
-  /** Navigating to it without a `period` shows upcoming events. */
-  /** `date` scrolls the upcoming list to that day. */
+  /** It shows upcoming events by default. `date` scrolls the upcoming list to that day. */
   Schedule: { period: SchedulePeriod; date?: string } | undefined;
   Account: undefined;
   Studio: undefined;

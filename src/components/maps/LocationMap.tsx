@@ -1,13 +1,13 @@
 import { computeDistanceKm, type GeoBounds, type GeoPoint, type YogaStyle } from '@unfurl/contract';
 import { useState, type ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { createBoundsAround } from '../../utils/geoBounds';
 import { BaseMap } from './BaseMap';
 import { MapPin } from './MapPin';
 import { useIsMapAvailable } from './useIsMapAvailable';
 
-const DEFAULT_HEIGHT = 180;
+const MAP_HEIGHT = 180;
 const DEFAULT_VISIBLE_RADIUS_KM = 1;
 
 /** A caller may round the coordinates that `onPointChange` gave it. */
@@ -22,8 +22,6 @@ interface LocationMapProps {
   visibleRadiusKm?: number;
   /** Makes the map interactive, and receives each tapped point. */
   onPointChange?: (point: GeoPoint) => void;
-  /** Overrides the size or the corner radius. */
-  style?: StyleProp<ViewStyle>;
 }
 
 function isSamePoint(first: GeoPoint, second: GeoPoint): boolean {
@@ -37,7 +35,6 @@ export function LocationMap({
   label,
   visibleRadiusKm = DEFAULT_VISIBLE_RADIUS_KM,
   onPointChange,
-  style,
 }: LocationMapProps): ReactElement | null {
   const styles = useStyles();
   const isMapAvailable = useIsMapAvailable();
@@ -61,7 +58,7 @@ export function LocationMap({
   };
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={styles.frame}>
       <BaseMap
         accessibilityLabel={`Map of ${label}`}
         bounds={bounds}
@@ -75,7 +72,7 @@ export function LocationMap({
 
 const useStyles = createThemedStyles(({ palette, radii }) => ({
   frame: {
-    height: DEFAULT_HEIGHT,
+    height: MAP_HEIGHT,
     overflow: 'hidden',
     borderRadius: radii.control,
     backgroundColor: palette.surfaceAlt,

@@ -1,5 +1,5 @@
 import type { Message } from '@unfurl/contract';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, useTheme } from '../../theme';
 import { formatTeacherName } from '../../utils/names';
@@ -22,8 +22,6 @@ interface MessageCardProps {
   message: Message;
   now: Date;
   onPress: (message: Message) => void;
-  /** Rendered outside the pressable area, so it may contain buttons. */
-  footer?: ReactNode;
 }
 
 function MessagePhoto({ url }: { url: string }): ReactElement {
@@ -45,7 +43,6 @@ export const MessageCard = memo(function MessageCard({
   message,
   now,
   onPress,
-  footer,
 }: MessageCardProps): ReactElement {
   return (
     <Card variant="outlined">
@@ -68,7 +65,6 @@ export const MessageCard = memo(function MessageCard({
           {message.imageUrl ? <MessagePhoto url={message.imageUrl} /> : null}
         </Stack>
       </Touchable>
-      {footer}
     </Card>
   );
 });
