@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { flushRequests } from '../support/renderApp';
 import { openRoute, pressButton } from './openRoute';
 import { responses } from './responses';
 
 const FAILURE = { error: { code: 'unavailable', message: 'Unfurl is busy.' } };
 const draft = { ...responses['GET /events/own'], status: 'draft', publishedAt: null };
+
+// An unmounted dialog leaves the shared modal queue on a timer.
+afterEach(flushRequests);
 
 test.each([
   {
