@@ -1,5 +1,5 @@
 import { focusManager, type QueryClient } from '@tanstack/react-query';
-import type { Push, ServerFrame } from '@unfurl/contract';
+import type { EventUpdatedFrame, Push, ServerFrame } from '@unfurl/contract';
 import type { AppServices } from '../../services/appServices';
 import { openRealtimeSocket } from '../../services/realtimeSocket';
 import { showPushes } from '../../services/showPushes';
@@ -7,6 +7,7 @@ import type { UserStorage } from '../../services/userStorage';
 import type { Unsubscribe } from '../../types/device';
 import { queryKeys } from '../data/queryKeys';
 import { applyEventUpdate, applyMessageCreation, applyMessageDeletion } from './cacheUpdates';
+import { startFrameReplay } from './frameReplay';
 import { createQueryInvalidator, restartQueries } from './queryInvalidator';
 import { markSocketAttemptSettled } from './socketAttempt';
 import { listWatchedEventIds, subscribeToWatchedEvents } from './watchedEvents';
@@ -38,6 +39,7 @@ export function startRealtimeUpdates(
   { userId, token, queryClient, storage }: RealtimeSession,
 ): Unsubscribe {
   const invalidateQueries = createQueryInvalidator(queryClient);
+  const frameReplay = startFrameReplay(queryClient, applyEventFrame);
   const socket = openRealtimeSocket({
     serverUrl: settings.serverUrl,
     token,
@@ -64,6 +66,10 @@ export function startRealtimeUpdates(
     for (const queryKey of LIVE_QUERY_KEYS) void restartQueries(queryClient, queryKey);
   }
 
+  function applyEventFrame(frame: EventUpdatedFrame): void {
+    invalidateQueries(applyEventUpdate(queryClient, userId, frame));
+  }
+
   async function receivePushes(pushes: Push[]): Promise<void> {
     await showPushes(device, storage, pushes);
     socket.sendFrame({ type: 'acknowledge', pushIds: pushes.map(push => push.id) });
@@ -78,7 +84,8 @@ export function startRealtimeUpdates(
       case 'resync':
         return refetchAfterGap();
       case 'event.updated':
-        return invalidateQueries(applyEventUpdate(queryClient, userId, frame));
+        frameReplay.recordFrame(frame);
+        return applyEventFrame(frame);
       case 'message.created':
         return invalidateQueries(applyMessageCreation(queryClient, userId, frame));
       case 'message.deleted':
@@ -89,6 +96,7 @@ export function startRealtimeUpdates(
   }
 
   const subscriptions = [
+    frameReplay.stop,
     subscribeToWatchedEvents(queryClient, sendWatchedEvents),
     focusManager.subscribe(isFocused => isFocused && socket.skipBackoff()),
     networkMonitor.subscribe(() => networkMonitor.getState() === 'online' && socket.skipBackoff()),

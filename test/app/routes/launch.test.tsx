@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { NOW } from '../schedule/builders';
 import { createMemoryDevice } from '../support/memoryDevice';
 import {
   advanceTime,
@@ -19,6 +20,7 @@ beforeEach(() => {
 
 async function launchApp(responseOverrides = {}) {
   renderApp(device, { ...responses, ...responseOverrides }, { autoConnect: false });
+  jest.setSystemTime(NOW);
   await flushRequests();
 }
 
@@ -117,4 +119,17 @@ test('a post that is announced during the first request is shown', async () => {
   await advanceTime(5_000);
 
   expect(screen.getByText('Bring a blanket.')).toBeOnTheScreen();
+});
+
+test('a seat count from the socket survives an older response that arrives later', async () => {
+  const respondSlowly = () =>
+    new Promise(resolve => setTimeout(resolve, 5_000, responses['GET /feed']));
+  const event = responses['GET /events/open'];
+  await launchApp({ 'GET /feed': respondSlowly });
+  await connectSocket();
+
+  act(() => emitServerFrame({ ...event, type: 'event.updated', eventId: event.id, placesLeft: 2 }));
+  await advanceTime(5_000);
+
+  expect(screen.getByText('2 places left')).toBeOnTheScreen();
 });
