@@ -19,6 +19,8 @@ interface ConfirmDialogProps {
   destructive?: boolean;
   /** Shows a spinner on the confirm button and blocks dismissal. */
   busy?: boolean;
+  /** Disables the confirm button. */
+  disabled?: boolean;
   /** Why the last attempt failed. A toast would appear behind the dialog. */
   error?: string | null;
   onConfirm: () => void;
@@ -34,6 +36,7 @@ export function ConfirmDialog({
   cancelLabel = 'Not now',
   destructive,
   busy,
+  disabled,
   error,
   onConfirm,
   onCancel,
@@ -67,6 +70,7 @@ export function ConfirmDialog({
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
             busy={busy}
+            disabled={disabled}
 
             onPress={onConfirm}
           />

@@ -2,6 +2,7 @@ import type { Blocker } from '@unfurl/contract';
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog, Sheet, showToast, SwitchRow } from '../../../components/common';
 import { useDisableTeacherMode } from '../../../hooks/data/useAccount';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { getErrorMessage, hasErrorCode } from '../../../services/requestError';
@@ -11,6 +12,7 @@ import { useOpenBlocker } from './useOpenBlocker';
 export function TeacherModeRow(): ReactElement {
   const navigation = useStackNavigation();
   const { isTeacher } = useCurrentUser();
+  const isOffline = useIsOffline();
   const openBlocker = useOpenBlocker();
   const { mutate: disableTeacherMode, reset, isPending, error } = useDisableTeacherMode();
   const [isOpen, setIsOpen] = useState(false);
@@ -43,6 +45,7 @@ export function TeacherModeRow(): ReactElement {
         label="Teacher mode"
         description={isTeacher ? 'Students can find you' : 'Publish your own events'}
         value={isTeacher}
+        disabled={isOffline}
         onChange={handleChange}
       />
       <ConfirmDialog
