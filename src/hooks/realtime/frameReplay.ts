@@ -4,6 +4,8 @@ import type { Unsubscribe } from '../../types/device';
 
 interface FrameReplay {
   recordFrame(frame: EventUpdatedFrame): void;
+  /** Call it after a gap in the frames, when the recorded ones may no longer be the latest. */
+  discardFrames(): void;
   stop: Unsubscribe;
 }
 
@@ -16,7 +18,7 @@ export function startFrameReplay(
   applyFrame: (frame: EventUpdatedFrame) => void,
 ): FrameReplay {
   const queryCache = queryClient.getQueryCache();
-  const framesByQuery = new WeakMap<Query, Record<string, EventUpdatedFrame>>();
+  const framesByQuery = new Map<Query, Record<string, EventUpdatedFrame>>();
 
   return {
     recordFrame(frame) {
@@ -24,6 +26,7 @@ export function startFrameReplay(
         framesByQuery.set(query, { ...framesByQuery.get(query), [frame.eventId]: frame });
       }
     },
+    discardFrames: () => framesByQuery.clear(),
     stop: queryCache.subscribe(event => {
       if (event.type !== 'updated' || event.query.state.fetchStatus !== 'idle') return;
       const frames = Object.values(framesByQuery.get(event.query) ?? {});

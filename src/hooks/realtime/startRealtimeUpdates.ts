@@ -63,6 +63,7 @@ export function startRealtimeUpdates(
 
   /** Changes made before now had no frame, and a request in flight may also have missed them. */
   function refetchAfterGap(): void {
+    frameReplay.discardFrames();
     for (const queryKey of LIVE_QUERY_KEYS) void restartQueries(queryClient, queryKey);
   }
 

@@ -121,15 +121,28 @@ test('a post that is announced during the first request is shown', async () => {
   expect(screen.getByText('Bring a blanket.')).toBeOnTheScreen();
 });
 
-test('a seat count from the socket survives an older response that arrives later', async () => {
-  const respondSlowly = () =>
-    new Promise(resolve => setTimeout(resolve, 5_000, responses['GET /feed']));
-  const event = responses['GET /events/open'];
-  await launchApp({ 'GET /feed': respondSlowly });
-  await connectSocket();
+describe('a seat count that arrives during a request', () => {
+  beforeEach(async () => {
+    const event = responses['GET /events/open'];
+    await launchApp({
+      'GET /feed': () => new Promise(resolve => setTimeout(resolve, 5_000, responses['GET /feed'])),
+    });
+    await connectSocket();
+    act(() =>
+      emitServerFrame({ ...event, type: 'event.updated', eventId: event.id, placesLeft: 2 }),
+    );
+  });
 
-  act(() => emitServerFrame({ ...event, type: 'event.updated', eventId: event.id, placesLeft: 2 }));
-  await advanceTime(5_000);
+  test('survives the older response', async () => {
+    await advanceTime(6_000);
 
-  expect(screen.getByText('2 places left')).toBeOnTheScreen();
+    expect(screen.getByText('2 places left')).toBeOnTheScreen();
+  });
+
+  test('is replaced by the response after a gap in the frames', async () => {
+    act(() => emitServerFrame({ type: 'resync' }));
+    await advanceTime(6_000);
+
+    expect(screen.getByText('5 places left')).toBeOnTheScreen();
+  });
 });
