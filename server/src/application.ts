@@ -1,5 +1,4 @@
 import type { RequestHandler } from 'express';
-import type { Server } from 'node:http';
 import type { ServerContext } from './context.ts';
 import { createSessionLookup } from './features/auth/sessions.ts';
 import { createAccountsFeature } from './features/accounts/routes.ts';
@@ -23,7 +22,8 @@ import { createSocialFeature } from './features/social/routes.ts';
 import { createStudioFeature } from './features/studio/routes.ts';
 import { createSystemFeature } from './features/system/routes.ts';
 import { createTeachersFeature } from './features/teachers/routes.ts';
-import { createExpressApp } from './http/expressApp.ts';
+import type { ExpressServer } from './http/expressServer.ts';
+import { mountRoutes } from './http/mountRoutes.ts';
 import type { Route } from './http/route.ts';
 import type { JobHandler } from './jobs/job.ts';
 import { startSocketServer } from './realtime/socketServer.ts';
@@ -62,7 +62,7 @@ export interface Application {
 /** Makes `httpServer` serve the API and the WebSocket. The database must be migrated. */
 export async function mountApplication(
   context: ServerContext,
-  httpServer: Server,
+  { app, httpServer }: ExpressServer,
   middleware: RequestHandler[],
 ): Promise<Application> {
   const features = FEATURE_FACTORIES.map(createFeature => createFeature(context));
@@ -70,7 +70,7 @@ export async function mountApplication(
   const jobs = features.flatMap(feature => feature.jobs ?? []);
   const findSession = createSessionLookup(context);
 
-  httpServer.on('request', createExpressApp(context, { routes, findSession, middleware }));
+  mountRoutes(app, context, { routes, findSession, middleware });
   const closeSockets = await startSocketServer(context, httpServer, findSession);
   return { routes, jobs, closeSockets };
 }

@@ -1,19 +1,17 @@
 import type { RequestHandler } from 'express';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import { mountApplication } from './application.ts';
 import { closeInfrastructure, type ServerContext } from './context.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { backfillLocalities } from './features/events/backfillLocalities.ts';
 import { startGazetteerLoad } from './features/places/gazetteer.ts';
+import { createExpressServer } from './http/expressServer.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
 import { StartupError, type ServerSettings } from './settings.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const LISTEN_BACKLOG = 4096;
-
-// Longer than the 60 s for which common proxies reuse a connection.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 async function openPort(httpServer: Server, { host, port }: ServerSettings): Promise<void> {
   httpServer.listen({ host, port, backlog: LISTEN_BACKLOG });
@@ -42,8 +40,8 @@ export async function startServer(
   const startedAt = clock.now();
   await migrateDatabase(settings.databaseUrl, logger);
 
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
-  const application = await mountApplication(context, httpServer, middleware);
+  const { app, httpServer } = createExpressServer();
+  const application = await mountApplication(context, { app, httpServer }, middleware);
   await openPort(httpServer, settings);
   const stopJobRunner = await startJobRunner(context, application.jobs);
   const stopGazetteerLoad = settings.loadGazetteer

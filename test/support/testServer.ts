@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createDevContext } from '../../dev/devContext.ts';
 import { startSmtpServer, type ReceivedMail } from '../../dev/stand-ins/smtpServer.ts';
 import { mountApplication } from '../../server/src/application.ts';
 import { closeInfrastructure, type ServerContext } from '../../server/src/context.ts';
+import { createExpressServer } from '../../server/src/http/expressServer.ts';
 import type { Environment } from '../../server/src/settings.ts';
 import { createHttpClient } from './httpClient.ts';
 import { createJobControls } from './jobs.ts';
@@ -24,8 +24,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const database = await createTestDatabase();
   const inbox: ReceivedMail[] = [];
   const smtpServer = await startSmtpServer(mail => inbox.push(mail));
-  const httpServer = createServer().listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
+  const { app, httpServer } = createExpressServer();
+  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
 
   const clock = createTestClock();
@@ -38,7 +38,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...options.environment,
   };
   const context = { ...(await createDevContext(environment, clock)), ...options.adapters };
-  const application = await mountApplication(context, httpServer, context.middleware);
+  const application = await mountApplication(context, { app, httpServer }, context.middleware);
   const { closeJobPool, ...jobControls } = createJobControls(context, application.jobs);
 
   async function stop() {

@@ -1,4 +1,4 @@
-import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
+import type { ErrorRequestHandler, Express, RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Infrastructure } from '../context.ts';
 import { createDispatcher } from './dispatcher.ts';
@@ -8,15 +8,14 @@ import type { Route, SessionLookup } from './route.ts';
 
 type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-interface ExpressAppOptions {
+interface MountOptions {
   routes: Route[];
   findSession: SessionLookup;
   /** Runs after the security headers are set and before any route. */
   middleware: RequestHandler[];
 }
 
-export function createExpressApp(context: Infrastructure, options: ExpressAppOptions): Express {
-  const app = express();
+export function mountRoutes(app: Express, context: Infrastructure, options: MountOptions): void {
   app.set('trust proxy', context.settings.trustProxyHops);
   app.disable('etag');
   app.disable('x-powered-by');
@@ -47,5 +46,4 @@ export function createExpressApp(context: Infrastructure, options: ExpressAppOpt
     sendError(response, error, context.logger);
   app.use((_request, _response, next) => next(createNotFoundError('address')));
   app.use(handleError);
-  return app;
 }
