@@ -27,6 +27,9 @@ const INVARIANTS: Record<string, Sql> = {
     GROUP BY event_id, confirmed_count, pending_count
     HAVING confirmed_count <> count(*) FILTER (WHERE status = 'confirmed')
       OR pending_count <> count(*) FILTER (WHERE status = 'pending_payment')`,
+  'stored JSON differs from the booking row': sql`
+    SELECT id FROM bookings booking
+    WHERE confirmed_json::text <> render_booking_json(booking, now())::text`,
   'cancelled event has an active booking': sql`
     SELECT booking.id FROM bookings booking JOIN events event ON event.id = booking.event_id
     WHERE event.status = 'cancelled' AND booking.end_reason IS NULL`,

@@ -1,5 +1,4 @@
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { selectBookingJson } from './bookingJson.ts';
 import { selectPersonJson } from './personJson.ts';
 import type { Viewer } from './viewer.ts';
 
@@ -14,7 +13,7 @@ export function selectEventJson(viewer: Viewer, eventId: Sql, distanceKm?: Sql):
     FROM events event
     JOIN event_seats seats ON seats.event_id = event.id
     LEFT JOIN LATERAL (
-      SELECT booking.status, booking.end_reason, ${selectBookingJson(viewer.now)} AS json
+      SELECT booking.status, booking.end_reason, get_booking_json(booking, ${viewer.now}) AS json
       FROM bookings booking
       WHERE booking.student_id = ${viewer.userId}
         AND booking.event_start_at = event.start_at AND booking.event_id = event.id

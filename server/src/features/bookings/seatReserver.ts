@@ -4,7 +4,6 @@ import sql from 'sql-template-tag';
 import type { ServerContext } from '../../context.ts';
 import { HttpError } from '../../http/httpError.ts';
 import { createBatcher } from '../../utils/batcher.ts';
-import { selectBookingJson } from '../../views/bookingJson.ts';
 import { createViewer } from '../../views/viewer.ts';
 import { openCheckout } from '../payments/openCheckout.ts';
 import { translateProviderError } from '../payments/paymentContext.ts';
@@ -47,8 +46,8 @@ export function createSeatReserver(context: ServerContext): SeatReserver {
   const decideRequest = createBatcher((requests: SeatRequest[], eventId) => {
     const now = context.clock.now();
     return context.db.query<SeatDecision>(sql`
-      SELECT decision.outcome, booking.idempotency_key AS "idempotencyKey",
-        CASE WHEN booking.id IS NOT NULL THEN ${selectBookingJson(now)} END AS booking
+      SELECT outcome, (booking).idempotency_key AS "idempotencyKey",
+        CASE WHEN (booking).id IS NOT NULL THEN get_booking_json(booking, ${now}) END AS booking
       FROM reserve_seats(
         ${eventId},
         ${requests.map(request => request.studentId)},
@@ -56,8 +55,8 @@ export function createSeatReserver(context: ServerContext): SeatReserver {
         ${requests.map(request => request.expectedPriceMinor)},
         ${requests.map(request => request.expectedCurrency)},
         ${now}, ${addMinutes(now, HOLD_MINUTES)}, ${context.paymentProvider !== null}
-      ) WITH ORDINALITY decision, LATERAL (SELECT (decision.booking).*) booking
-      ORDER BY decision.ordinality`);
+      ) WITH ORDINALITY
+      ORDER BY ordinality`);
   });
 
   const takeSeat: SeatReserver = async (eventId, request) => {

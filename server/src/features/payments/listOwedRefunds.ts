@@ -3,7 +3,6 @@ import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/database.ts';
 import { buildPage, createTimeKeyset, type PageRow } from '../../db/paging.ts';
 import type { JsonText } from '../../http/jsonText.ts';
-import { REFUND_JSON } from '../../views/bookingJson.ts';
 import { selectPersonJson } from '../../views/personJson.ts';
 
 /** Lists the open refunds of a teacher's events, the longest owed first. */
@@ -15,7 +14,7 @@ export async function listOwedRefunds(
   const keyset = createTimeKeyset(['booking.ended_at', 'booking.id'], 'ASC', cursor);
   const rows = await db.query<PageRow>(sql`
     SELECT ${keyset.cursor} AS cursor,
-      ((${REFUND_JSON})::jsonb || jsonb_build_object(
+      (render_refund_json(booking)::jsonb || jsonb_build_object(
         'eventId', event.id, 'eventTitle', event.title,
         'student', (SELECT ${selectPersonJson('student')} FROM users student
                     WHERE student.id = booking.student_id)

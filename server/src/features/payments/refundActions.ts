@@ -3,7 +3,6 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Infrastructure } from '../../context.ts';
 import type { Queryable } from '../../db/database.ts';
 import { createNotFoundError, HttpError } from '../../http/httpError.ts';
-import { REFUND_JSON } from '../../views/bookingJson.ts';
 import { logProviderError, type PaymentContext } from './paymentContext.ts';
 import { getPaymentState, updatePayment, type PaymentState } from './paymentState.ts';
 import { reconcilePayment } from './reconcilePayment.ts';
@@ -42,7 +41,7 @@ async function getOwnRefundedPayment(
 
 async function getRefund(db: Queryable, { bookingId }: PaymentState): Promise<Refund> {
   const { refund } = await db.queryOne<{ refund: Refund }>(sql`
-    SELECT ${REFUND_JSON} AS refund FROM bookings booking WHERE booking.id = ${bookingId}`);
+    SELECT render_refund_json(booking) AS refund FROM bookings booking WHERE booking.id = ${bookingId}`);
   return refund;
 }
 

@@ -10,7 +10,6 @@ import type { Queryable } from '../../db/database.ts';
 import { buildPage, createTimeKeyset, type PageRow } from '../../db/paging.ts';
 import { createNotFoundError, HttpError } from '../../http/httpError.ts';
 import type { JsonText } from '../../http/jsonText.ts';
-import { REFUND_JSON } from '../../views/bookingJson.ts';
 import { selectPersonJson } from '../../views/personJson.ts';
 import type { Viewer } from '../../views/viewer.ts';
 import { listOwnEventIds } from '../events/eventRows.ts';
@@ -38,7 +37,7 @@ export async function listRegistrations(
       'student', CASE WHEN student.id IS NOT NULL THEN ${selectPersonJson('student')} END,
       'status', booking.status, 'endReason', booking.end_reason,
       'amountMinor', booking.amount_minor, 'currency', booking.currency,
-      'createdAt', format_instant(booking.created_at), 'refund', ${REFUND_JSON},
+      'createdAt', format_instant(booking.created_at), 'refund', render_refund_json(booking),
       'checkedIn', booking.status = 'confirmed' AND booking.checked_in_at IS NOT NULL
     )::text AS json
     FROM bookings booking LEFT JOIN users student ON student.id = booking.student_id

@@ -9,7 +9,6 @@ import sql from 'sql-template-tag';
 import type { Infrastructure, ServerContext } from '../../../context.ts';
 import { refundUpdatedJob } from '../../../jobs/domainJobs.ts';
 import { handleJob, type JobHandler } from '../../../jobs/job.ts';
-import { REFUND_JSON } from '../../../views/bookingJson.ts';
 import { createDeliveryHandlers, enqueueNotice } from '../delivery.ts';
 import type { Notice } from '../notice.ts';
 import { findEvent } from './queries.ts';
@@ -34,7 +33,7 @@ async function findRefundDetails(
   refundId: string,
 ): Promise<RefundDetails | undefined> {
   const [details] = await db.query<RefundDetails>(sql`
-    SELECT ${REFUND_JSON} AS refund, event_id AS "eventId", student_id AS "studentId",
+    SELECT render_refund_json(booking) AS refund, event_id AS "eventId", student_id AS "studentId",
       status AS "bookingStatus", end_reason AS "endReason"
     FROM bookings booking WHERE id = (SELECT booking_id FROM refunds WHERE id = ${refundId})`);
   return details;
