@@ -1,4 +1,4 @@
-import type { Booking } from './bookings.ts';
+import type { Booking, Refund } from './bookings.ts';
 import type { Currency } from './currencies.ts';
 import type { YogaStyle } from './styles.ts';
 import type { PersonSummary } from './users.ts';
@@ -72,6 +72,8 @@ export interface YogaEvent extends EventSnapshot {
   updatedAt: string;
   /** The viewer's most recent booking of this event, in any status. */
   myBooking: Booking | null;
+  /** Absent in lists: the open refunds of the viewer's bookings before `myBooking`. */
+  earlierRefunds?: Refund[];
   /** Present in a search around a point; null there for an online event. */
   distanceKm?: number | null;
 }

@@ -24,6 +24,7 @@ export interface JobHandler {
 
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_HOUR = '17 * * * *';
+export const EVERY_DAY = '0 8 * * *';
 
 export function handleJob<Payload>(
   type: JobType<Payload>,

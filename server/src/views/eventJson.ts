@@ -5,9 +5,9 @@ import type { Viewer } from './viewer.ts';
 /**
  * The `YogaEvent` JSON text of the event whose id is the SQL expression `eventId`. This is the only
  * code that decides who receives an event's link, private address and exact point. The caller
- * decides whether the viewer may see the event at all.
+ * decides whether the viewer may see the event at all. `extraField` is `expression AS "name"`.
  */
-export function selectEventJson(viewer: Viewer, eventId: Sql, distanceKm?: Sql): Sql {
+export function selectEventJson(viewer: Viewer, eventId: Sql, extraField?: Sql): Sql {
   return sql`(
     SELECT concat(event.json_prefix, ',', right(row_to_json(fields)::text, -1))
     FROM events event
@@ -34,7 +34,7 @@ export function selectEventJson(viewer: Viewer, eventId: Sql, distanceKm?: Sql):
         CASE WHEN role.is_teacher OR my_booking.end_reason = 'event_cancelled'
           THEN event.cancellation_note END AS "cancellationNote",
         my_booking.json AS "myBooking"
-        ${distanceKm ? sql`, ${distanceKm} AS "distanceKm"` : empty}
+        ${extraField ? sql`, ${extraField}` : empty}
     ) fields
     WHERE event.id = ${eventId}
   )`;

@@ -49,8 +49,8 @@ const WORDING_BY_STATUS: Record<RefundStatus, RefundWording> = {
     tone: 'brand',
     icon: 'hand-coin-outline',
     formatTitle: amount => `${amount} repaid`,
-    student: 'Your teacher recorded that they repaid you another way.',
-    teacher: 'You recorded that you repaid them another way.',
+    student: 'It is recorded as repaid to you another way.',
+    teacher: 'It is recorded as repaid to them another way.',
   },
   waived: {
     tone: 'neutral',

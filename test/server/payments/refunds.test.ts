@@ -137,3 +137,17 @@ test('a refund that fails after succeeding is owed again', async () => {
     refund: { status: 'failed', amountMinor: 2400 },
   });
 });
+
+test.each([
+  ['failed', [{ status: 'failed', amountMinor: 2400 }]],
+  ['succeeded', []],
+])('after booking again, an earlier refund that %s is listed as %j', async (status, expected) => {
+  const { student, event, booking, cancelReservation, readEvent } = await createPaidBooking();
+  await cancelReservation();
+  await server.runJobs();
+  await server.payments.finishRefund(booking, status);
+  expect((await readEvent()).earlierRefunds).toEqual([]);
+
+  await reservePaidSeat(student, event);
+  expect((await readEvent()).earlierRefunds).toMatchObject(expected);
+});

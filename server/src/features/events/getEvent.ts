@@ -12,8 +12,16 @@ export async function getEvent(
   viewer: Viewer,
   eventId: string,
 ): Promise<JsonText<YogaEvent>> {
+  const earlierRefundsField = sql`ARRAY(
+    SELECT render_refund_json(booking) FROM (
+      SELECT booking FROM bookings booking
+      WHERE student_id = ${viewer.userId} AND event_start_at = target.start_at AND event_id = target.id
+      ORDER BY sequence DESC OFFSET 1
+    ) earlier
+    WHERE (SELECT is_open FROM refunds WHERE booking_id = (booking).id)
+  ) AS "earlierRefunds"`;
   const [row] = await db.query<{ json: string }>(sql`
-    SELECT ${selectEventJson(viewer, sql`target.id`)} AS json FROM events target
+    SELECT ${selectEventJson(viewer, sql`target.id`, earlierRefundsField)} AS json FROM events target
     WHERE target.id = ${eventId}
       AND (target.published_at IS NOT NULL OR target.teacher_id = ${viewer.userId})`);
   if (!row) throw createNotFoundError('event');

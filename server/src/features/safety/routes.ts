@@ -3,13 +3,11 @@ import type { ServerContext } from '../../context.ts';
 import type { Feature } from '../../feature.ts';
 import { parseInput } from '../../http/parseInput.ts';
 import { defineRoute, getIdParam } from '../../http/route.ts';
-import { definePeriodicJob, handleJob } from '../../jobs/job.ts';
+import { definePeriodicJob, EVERY_DAY, handleJob } from '../../jobs/job.ts';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks.ts';
 import { createReport } from './createReport.ts';
 import { reportCreatedJob, sendReportMail } from './reportMail.ts';
 import { sendStuckRefundReminder } from './stuckRefunds.ts';
-
-const EVERY_DAY = '0 8 * * *';
 
 export function createSafetyFeature(context: ServerContext): Feature {
   return {

@@ -19,7 +19,7 @@ import { selectSoonestEvents } from './soonestEvents.ts';
 import { searchPage, searchWithCorrection } from './textSearch.ts';
 
 const TIME_CURSOR = selectTimeCursor('match.start_at', 'match.event_id');
-const DISTANCE_KM = selectDistanceKm(sql`match.squared_chord`);
+const DISTANCE_FIELD = sql`${selectDistanceKm(sql`match.squared_chord`)} AS "distanceKm"`;
 
 const KEYSETS = {
   soonest: { order: sql`match.start_at, match.event_id`, cursor: TIME_CURSOR },
@@ -52,9 +52,9 @@ export function searchEvents(
   const keyset = KEYSETS[query.sort];
   return searchPage(db, query, (text, cursor) => {
     const criteria = createEventCriteria(viewer, query, text);
-    const distanceKm = criteria.circle ? DISTANCE_KM : undefined;
+    const distanceField = criteria.circle ? DISTANCE_FIELD : undefined;
     return db.query<PageRow>(sql`
-      SELECT ${selectEventJson(viewer, sql`match.event_id`, distanceKm)} AS json,
+      SELECT ${selectEventJson(viewer, sql`match.event_id`, distanceField)} AS json,
         ${keyset.cursor} AS cursor
       FROM ${selectMatches(criteria, query.limit + 1, cursor)} match
       ORDER BY ${keyset.order}`);

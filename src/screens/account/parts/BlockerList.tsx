@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ListGroup, ListRow, Section, Stack } from '../../../components/common';
 import { useNow } from '../../../hooks/useNow';
 import type { IconName } from '../../../theme';
+import { formatCount } from '../../../utils/numbers';
 import { formatDayAndTime } from '../../../utils/times';
 import { WaiveRefundRow } from './WaiveRefundRow';
 
@@ -17,6 +18,11 @@ const GROUPS: { kind: BlockerKind; title: string; icon: IconName }[] = [
 interface BlockerListProps {
   blockers: Blocker[];
   onPress: (blocker: Blocker) => void;
+}
+
+function formatBlockerDates({ eventStartLocal, dateCount }: Blocker, now: Date): string {
+  const firstDate = formatDayAndTime(eventStartLocal, now);
+  return dateCount > 1 ? `${firstDate} and ${formatCount(dateCount - 1, 'more date')}` : firstDate;
 }
 
 /** Blockers of one kind share their message, so each kind is one section. */
@@ -35,7 +41,7 @@ export function BlockerList({ blockers, onPress }: BlockerListProps): ReactEleme
                   <ListRow
                     icon={icon}
                     label={blocker.eventTitle}
-                    description={formatDayAndTime(blocker.eventStartLocal, now)}
+                    description={formatBlockerDates(blocker, now)}
                     onPress={() => onPress(blocker)}
                   />
                   {blocker.refundId ? <WaiveRefundRow refundId={blocker.refundId} /> : null}

@@ -42,6 +42,9 @@ export function EventNotices({ event, state, now }: EventPartProps): ReactElemen
       )}
       {endMessage && !isCancelled ? <Banner message={endMessage} /> : null}
       {booking?.refund && <RefundNotice refund={booking.refund} viewer="student" />}
+      {event.earlierRefunds?.map(refund => (
+        <RefundNotice key={refund.id} refund={refund} viewer="student" />
+      ))}
     </>
   );
 }
