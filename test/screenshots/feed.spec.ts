@@ -108,7 +108,9 @@ test('Feed without posts', async ({ server, page, openApp }) => {
 });
 
 test('Composer', async ({ server, openApp }) => {
-  const page = await openApp((await createPosts(server)).teacher);
+  const { teacher } = await createPosts(server);
+  await createEvent(teacher, { styles: ['hatha'], repeatWeeklyUntil: '2027-03-20' });
+  const page = await openApp(teacher);
   await page.getByRole('button', { name: 'Write a message' }).click();
   await page.getByText('Reaches 2 people').waitFor();
   await captureScreen(page, 'composer');

@@ -37,7 +37,7 @@ export function PickerField({
         style={[styles.box, !!fieldTexts.error && styles.invalid, disabled && styles.disabled]}
       >
         {icon && <Icon name={icon} color="inkMuted" />}
-        <Stack fill>
+        <Stack fill style={styles.pickerValue}>
           <Text color={value ? 'ink' : 'inkMuted'} numberOfLines={2}>
             {text}
           </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { createThemedStyles, type IconName } from '../../theme';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -10,6 +10,8 @@ interface RadioCardProps {
   label: string;
   description?: string;
   icon?: IconName;
+  /** Rendered before the label, as `icon` is. */
+  picture?: ReactNode;
   selected: boolean;
   onPress: () => void;
 }
@@ -18,6 +20,7 @@ export function RadioCard({
   label,
   description,
   icon,
+  picture,
   selected,
   onPress,
 }: RadioCardProps): ReactElement {
@@ -27,11 +30,11 @@ export function RadioCard({
       feedback="card"
       role="radio"
       aria-checked={selected}
-
       onPress={onPress}
       style={[styles.card, selected && styles.selected]}
     >
       {icon && <IconDisc icon={icon} size={40} solid={selected} />}
+      {picture}
       <Stack fill gap="xxs">
         <Text variant="bodyStrong">{label}</Text>
         {description ? (

@@ -29,6 +29,7 @@ export const useFieldStyles = createThemedStyles(
       fontFamily: typeScale.body.fontFamily,
       fontSize: typeScale.body.fontSize,
     },
+    pickerValue: { paddingVertical: spacing.sm },
     multilineInput: {
       minHeight: 120,
       maxHeight: 240,

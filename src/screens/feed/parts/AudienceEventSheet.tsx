@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { EmptyView, OptionRow, Sheet, Skeleton, SkeletonGroup } from '../../../components/common';
+import { EmptyView, RadioCard, Sheet } from '../../../components/common';
 import { PagedListView } from '../../../components/data';
+import { EventThumbnail } from '../../../components/events/EventCover';
+import { EventRowSkeleton } from '../../../components/events/EventRow';
 import { useStudioEvents } from '../../../hooks/data/useStudio';
 import { useNow } from '../../../hooks/useNow';
-import { sizes } from '../../../theme';
 import { formatEventStart } from '../../../utils/eventTimes';
 import { formatCount } from '../../../utils/numbers';
-import { joinParts } from '../../../utils/text';
+
+const THUMBNAIL_SIZE = 56;
 
 interface EventOptionsProps {
   selectedId: string | null;
@@ -26,24 +28,16 @@ function EventOptions({ selectedId, onSelect }: EventOptionsProps): ReactElement
       query={query}
       data={query.data?.filter(event => event.status !== 'cancelled')}
       keyExtractor={event => event.id}
-      ItemSeparatorComponent={null}
       renderItem={({ item: event }) => (
-        <OptionRow
-          icon="calendar-blank-outline"
+        <RadioCard
+          picture={<EventThumbnail event={event} size={THUMBNAIL_SIZE} />}
           label={event.title}
-          description={joinParts([
-            formatEventStart(event, now),
-            formatCount(event.bookedCount, 'attendee'),
-          ])}
+          description={`${formatEventStart(event, now)}\n${formatCount(event.bookedCount, 'attendee')}`}
           selected={event.id === selectedId}
           onPress={() => onSelect(event.id)}
         />
       )}
-      skeleton={
-        <SkeletonGroup count={4}>
-          <Skeleton height={sizes.listRow} radius="control" />
-        </SkeletonGroup>
-      }
+      skeleton={<EventRowSkeleton count={4} />}
       empty={
         <EmptyView
           icon="calendar-blank-outline"
