@@ -84,9 +84,14 @@ test('Payout states', async ({ server, openApp }) => {
 
 test('Takings and open refunds', async ({ server, openApp }) => {
   const { teacher, event, student } = await createPaidScenario(server);
-  const startAt = server.clock.getTimeAfter({ days: 40 });
-  await reservePaidSeat(student, event);
-  await reservePaidSeat(student, await createEvent(teacher, { startAt, priceMinor: 64_000 }));
+  for (const [days, priceMinor] of [
+    [10, 48_000],
+    [40, 124_000],
+    [70, 36_000],
+  ]) {
+    const startAt = server.clock.getTimeAfter({ days });
+    await reservePaidSeat(student, await createEvent(teacher, { startAt, priceMinor }));
+  }
   await createProviderRefund(
     await createUser(server, { displayName: 'Ana López' }),
     event,

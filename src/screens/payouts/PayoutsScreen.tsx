@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import type { PayoutAccount } from '@unfurl/contract';
 import { useCallback, useState, type ReactElement } from 'react';
 import { EmptyView, Page, TopBar } from '../../components/common';
 import { OfflineBar, QueryView, useRefreshControl } from '../../components/data';
@@ -12,6 +13,7 @@ import { usePayoutAccount } from '../../hooks/data/usePayouts';
 import { hasErrorCode } from '../../services/requestError';
 import { OnboardingButton } from './parts/OnboardingButton';
 import { OwedRefundList } from './parts/OwedRefundList';
+import { PayoutReview } from './parts/PayoutReview';
 import { PayoutSetup } from './parts/PayoutSetup';
 import { PayoutCardSkeleton, PayoutStatusCard } from './parts/PayoutStatusCard';
 import { TakingsList } from './parts/TakingsList';
@@ -30,6 +32,13 @@ export function PayoutsScreen(): ReactElement {
     refetchPayouts();
     return accountQuery.refetch({ cancelRefetch: false });
   });
+
+  function renderStatus(account: PayoutAccount): ReactElement {
+    if (account.status === 'active') return <PayoutStatusCard account={account} />;
+    if (!wording?.isActionRequired) return <PayoutReview account={account} />;
+    const country = chosenCountry ?? account.country;
+    return <PayoutSetup account={account} country={country} onCountryChange={setChosenCountry} />;
+  }
 
   return (
     <Page
@@ -52,15 +61,7 @@ export function PayoutsScreen(): ReactElement {
         <QueryView query={accountQuery} skeleton={<PayoutCardSkeleton count={3} />}>
           {account => (
             <>
-              {wording?.isActionRequired ? (
-                <PayoutSetup
-                  account={account}
-                  country={chosenCountry ?? account.country}
-                  onCountryChange={setChosenCountry}
-                />
-              ) : (
-                <PayoutStatusCard account={account} />
-              )}
+              {renderStatus(account)}
               <OwedRefundList />
               <TakingsList showsEmptyState={account.status === 'active'} />
             </>

@@ -1,8 +1,8 @@
 import type { PayoutAccount } from '@unfurl/contract';
 import type { ReactElement } from 'react';
-import { Card, IconDisc, SelectField, Stack, Text } from '../../../components/common';
+import { Card, SelectField } from '../../../components/common';
 import { IconList } from '../../../components/forms/IconList';
-import { getPayoutWording } from '../../../components/payments/payoutWording';
+import { PayoutIntro } from './PayoutIntro';
 
 const BENEFITS = [
   'Students pay by card, straight into your own account.',
@@ -17,18 +17,9 @@ interface PayoutSetupProps {
 }
 
 export function PayoutSetup({ account, country, onCountryChange }: PayoutSetupProps): ReactElement {
-  const { icon, title, message } = getPayoutWording(account);
   return (
     <>
-      <Stack gap="sm" align="center">
-        <IconDisc icon={icon} />
-        <Text role="heading" variant="title" align="center">
-          {title}
-        </Text>
-        <Text variant="detail" color="inkMuted" align="center">
-          {message}
-        </Text>
-      </Stack>
+      <PayoutIntro account={account} />
       <Card>
         <IconList items={BENEFITS} icon="check" color="brand" />
       </Card>

@@ -2,7 +2,6 @@ import type { PayoutAccount } from '@unfurl/contract';
 import type { ReactElement } from 'react';
 import {
   Card,
-  EmptyView,
   IconDisc,
   Row,
   Skeleton,
@@ -15,14 +14,6 @@ import { OnboardingButton } from './OnboardingButton';
 
 export function PayoutStatusCard({ account }: { account: PayoutAccount }): ReactElement {
   const { icon, tone, title, message, actionLabel } = getPayoutWording(account);
-  const button = <OnboardingButton label={actionLabel} variant="secondary" />;
-  if (account.status !== 'active') {
-    return (
-      <EmptyView icon={icon} tone={tone} title={title} message={message}>
-        {button}
-      </EmptyView>
-    );
-  }
   return (
     <Card>
       <Row gap="md" align="flex-start">
@@ -36,7 +27,7 @@ export function PayoutStatusCard({ account }: { account: PayoutAccount }): React
           </Text>
         </Stack>
       </Row>
-      {button}
+      <OnboardingButton label={actionLabel} variant="secondary" />
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../../theme';
 import { formatCalendarDate } from '../../../utils/calendarDates';
 import { computeNetMinor } from '../../../utils/takings';
 
+const BAR_WIDTH = 32;
 const MAX_BAR_HEIGHT = 112;
 
 interface TakingsChartProps {
@@ -23,6 +24,7 @@ export function TakingsChart({ months, selectedMonth, onSelect }: TakingsChartPr
   function renderBar(takings: MonthlyTakings): ReactElement {
     const { month, currency } = takings;
     const netMinor = computeNetMinor(takings);
+    const amount = formatMoney(netMinor, currency);
     const isSelected = month === selectedMonth;
     const height = (MAX_BAR_HEIGHT * netMinor) / maxNetMinor;
     return (
@@ -31,12 +33,15 @@ export function TakingsChart({ months, selectedMonth, onSelect }: TakingsChartPr
         feedback="row"
         role="radio"
         aria-checked={isSelected}
-        aria-label={`${formatCalendarDate(month, 'MMMM yyyy')}: ${formatMoney(netMinor, currency)}`}
+        aria-label={`${formatCalendarDate(month, 'MMMM yyyy')}: ${amount}`}
         onPress={() => onSelect(month)}
         style={styles.column}
       >
+        <Text variant="caption" color={isSelected ? 'brand' : 'inkMuted'}>
+          {amount}
+        </Text>
         <View style={[styles.bar, isSelected && styles.selectedBar, { height }]} />
-        <Text variant="captionStrong" color={isSelected ? 'brand' : 'inkMuted'} align="center">
+        <Text variant="captionStrong" color={isSelected ? 'brand' : 'inkMuted'}>
           {formatCalendarDate(month, 'MMM')}
         </Text>
       </Touchable>
@@ -60,8 +65,15 @@ export function TakingsChart({ months, selectedMonth, onSelect }: TakingsChartPr
 
 const useStyles = createThemedStyles(({ palette, radii, sizes, spacing }) => ({
   columns: { flexGrow: 1, gap: spacing.sm },
-  column: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm, width: sizes.touchTarget },
+  column: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    minWidth: sizes.touchTarget,
+  },
   bar: {
+    width: BAR_WIDTH,
     minHeight: spacing.xs,
     borderWidth: 1,
     borderColor: palette.brand,
