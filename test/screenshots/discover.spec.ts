@@ -43,6 +43,9 @@ test('Discover: browsing and search', async ({ server, openApp }) => {
   await captureScreen(page, 'discover-search');
 
   await clickButton(page, 'Clear search');
+  await waitForButton(page, /Morning Mysore/);
+  await captureScreen(page, 'discover-recent');
+
   await page.getByRole('tab', { name: /Teachers/ }).click();
   await waitForButton(page, /ollow Mira Shah/);
   await captureScreen(page, 'discover-teachers');

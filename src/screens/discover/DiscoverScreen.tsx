@@ -44,6 +44,11 @@ export function DiscoverScreen(): ReactElement {
     if (view === 'browse') setView('events');
   }
 
+  function showResultList(listView: DiscoverView): void {
+    setShowsRecentSearches(false);
+    setView(listView);
+  }
+
   const header = (
     <>
       <DiscoverHeader
@@ -77,7 +82,7 @@ export function DiscoverScreen(): ReactElement {
           showsRecentSearches={showsRecentSearches}
           criteria={criteria}
           onChange={applyChanges}
-          onViewChange={setView}
+          onViewChange={showResultList}
         />
       )}
       {view === 'map' && <ResultsMap criteria={criteria} onChange={applyChanges} />}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, Rail, Section } from '../../../../components/common';
+import { Chip, Divider, Rail, Section } from '../../../../components/common';
 import { spacing } from '../../../../theme';
 import { useRecentSearches } from '../useRecentSearches';
 
@@ -29,8 +29,9 @@ export function RecentSearchList({ onSelect }: RecentSearchListProps): ReactElem
           ))}
         </Rail>
       </Section>
+      <Divider />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({ container: { gap: spacing.lg, paddingBottom: spacing.lg } });

@@ -19,7 +19,7 @@ import { formatTeacherName } from '../../../../utils/names';
 import { formatCount } from '../../../../utils/numbers';
 import { TeacherBio } from './TeacherBio';
 
-export const TEACHER_COVER_HEIGHT = 156;
+export const TEACHER_COVER_HEIGHT = 176;
 
 const AVATAR_SIZE = 88;
 
@@ -33,11 +33,11 @@ export function TeacherIdentity({ teacher }: { teacher: Teacher }): ReactElement
         <DrawnCover yogaStyle={teacher.styles[0] ?? 'other'} seed={teacher.id} />
       </View>
       <CoverPanel>
-        <Stack gap="sm">
+        <Stack gap="md">
           <View style={styles.avatarRing}>
             <Avatar name={name} photoUrl={teacher.photoUrl} size={AVATAR_SIZE} />
           </View>
-          <Stack gap="xxs">
+          <Stack gap="xs">
             <Text role="heading" variant="title" color="brand" align="center">
               {name}
             </Text>
