@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 import path from 'node:path';
 import { findChromium } from './browser/support/chromium.ts';
 
+// A page lives for seconds, which is too short for V8's optimising compilers to pay off.
+const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--js-flags=--no-opt --no-maglev'];
+
 export default defineConfig({
   testDir: '.',
   testMatch: '{acceptance,browser}/**/*.spec.ts',
@@ -15,7 +18,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
     contextOptions: { reducedMotion: 'reduce' },
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
