@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { findChromium } from './browser/support/chromium.ts';
 
@@ -11,7 +12,7 @@ export default defineConfig({
   outputDir: '../build/browser-tests',
   globalSetup: path.join(import.meta.dirname, 'browser/support/globalSetup.ts'),
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
   // A test that passes only on its retry is reported as flaky.
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
