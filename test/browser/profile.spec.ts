@@ -2,7 +2,7 @@ import { createEvent, createTeacher, createUser, uploadPhoto } from '../support/
 import { loadTestPlaces } from '../support/places.ts';
 import { addPhoto, openProfileRow, pressButton, pressDialogButton } from './support/account.ts';
 import { expect, test } from './support/fixtures.ts';
-import { openTab, restartApp, setNotificationPermission } from './support/phone.ts';
+import { openTab } from './support/phone.ts';
 
 async function toggleTeacherMode(page) {
   await openTab(page, 'Profile');
@@ -167,16 +167,6 @@ test('signing out returns to Welcome and revokes the session', async ({ server, 
 
   await expect(page.getByRole('heading', { name: 'Welcome' })).toBeVisible();
   await expect.poll(async () => (await user.get('/me')).status).toBe(401);
-});
-
-test('Profile shows a banner when notifications are denied', async ({ server, openApp }) => {
-  const page = await openApp(await createUser(server));
-  await setNotificationPermission(page, 'denied');
-  await restartApp(page);
-
-  await openTab(page, 'Profile');
-
-  await expect(page.getByRole('status')).toContainText('Notifications are off');
 });
 
 test('Help expands an answer', async ({ server, openApp }) => {

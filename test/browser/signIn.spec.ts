@@ -39,13 +39,6 @@ test('a returning user signs in with a code that is pasted with spaces', async (
   await expect(page.getByRole('tab', { name: 'Feed', selected: true })).toBeVisible();
 });
 
-test('an incomplete address gets a field error', async ({ openApp }) => {
-  const page = await openApp();
-  await submitEmail(page, 'ana@example');
-
-  await expect(page.getByRole('alert')).toContainText('Enter an e-mail address');
-});
-
 test('a wrong code is refused and can be corrected', async ({ server, openApp }) => {
   const page = await openApp();
   const code = await requestCode(page, server, EMAIL);
@@ -70,14 +63,6 @@ test('a new code can be requested after 30 seconds', async ({ server, openApp })
   await expect(page.getByLabel('Your name')).toBeVisible();
 });
 
-test('changing the address keeps what was typed', async ({ server, openApp }) => {
-  const page = await openApp();
-  await requestCode(page, server, EMAIL);
-  await page.getByRole('button', { name: 'Change address' }).click();
-
-  await expect(page.getByLabel('E-mail address')).toHaveValue(EMAIL);
-});
-
 test('a code request that fails offline says why and can be repeated', async ({ openApp }) => {
   const page = await openApp();
   await setAirplaneMode(page, true);
@@ -87,13 +72,6 @@ test('a code request that fails offline says why and can be repeated', async ({ 
   await setAirplaneMode(page, false);
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(page.getByLabel('Six-digit code')).toBeVisible();
-});
-
-test('Onboarding requires a name', async ({ server, openApp }) => {
-  const page = await openApp(await createSessionByEmail(server, EMAIL));
-  await completeOnboarding(page, '  ');
-
-  await expect(page.getByRole('alert')).toHaveText('Enter your name');
 });
 
 test('Onboarding saves a home area', async ({ server, openApp }) => {

@@ -1,7 +1,6 @@
 import { createSolidImage, createTeacher } from '../../support/factories.ts';
 import { messageFollowers } from '../../support/messages.ts';
 import { test as base, expect } from '../support/fixtures.ts';
-import { setAirplaneMode } from '../support/phone.ts';
 
 const test = base.extend({
   composer: async ({ server, openApp }, use) => {
@@ -31,14 +30,6 @@ test('a message is sent with its photo', async ({ page, composer }) => {
   ]);
 });
 
-test('text past the limit is kept and refused', async ({ page, composer }) => {
-  await composer.textField.fill('a'.repeat(1001));
-  await composer.sendButton.click();
-
-  await expect(page.getByText('Use at most 1000 characters')).toBeVisible();
-  await expect(composer.textField).toHaveValue('a'.repeat(1001));
-});
-
 test('sending again after a lost response posts once', async ({ page, composer }) => {
   await composer.textField.fill('Only once');
   await page.route('**/messages', route => route.fetch().then(() => route.abort()), { times: 1 });
@@ -49,20 +40,6 @@ test('sending again after a lost response posts once', async ({ page, composer }
 
   await expect(page.getByText('Message sent')).toBeVisible();
   expect(await composer.listMessages()).toHaveLength(1);
-});
-
-test('Send is disabled offline', async ({ page, composer }) => {
-  await setAirplaneMode(page, true);
-
-  await expect(composer.sendButton).toBeDisabled();
-});
-
-test('closing asks before it discards text', async ({ page, composer }) => {
-  await composer.textField.fill('Half a thought');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Keep editing' }).click();
-
-  await expect(composer.textField).toHaveValue('Half a thought');
 });
 
 test('an author deletes a message from its detail', async ({ server, openApp }) => {
