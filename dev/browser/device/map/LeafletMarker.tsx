@@ -20,13 +20,20 @@ export function LeafletMarker({
 
   useEffect(() => {
     const icon = divIcon({ html: container, className: 'map-marker', iconSize: [0, 0] });
-    // Leaflet does not repeat markers, so this one goes on the visible copy of the world.
-    const visibleLng = lng + 360 * Math.round((map.getCenter().lng - lng) / 360);
+    // Leaflet does not repeat markers, so this one follows the visible copy of the world.
+    function moveToVisibleWorld(): void {
+      layer.setLatLng([lat, lng + 360 * Math.round((map.getCenter().lng - lng) / 360)]);
+    }
     // Unlike a DOM click, Leaflet's does not fire at the end of a drag.
-    const layer = marker([lat, visibleLng], { icon, keyboard: false })
+    const layer = marker([lat, lng], { icon, keyboard: false })
       .on('click', () => handleClick())
       .addTo(map);
-    return () => void layer.remove();
+    moveToVisibleWorld();
+    map.on('moveend', moveToVisibleWorld);
+    return () => {
+      map.off('moveend', moveToVisibleWorld);
+      layer.remove();
+    };
   }, [map, container, lat, lng]);
 
   return createPortal(
