@@ -82,6 +82,16 @@ test.describe('a new event', () => {
     await expect(page.getByRole('button', { name: 'Currency: Swiss franc' })).toBeVisible();
   });
 
+  test('shows the pin of an address across the date line', async () => {
+    await fillTextFields(page, { Address: 'Seattle' });
+    await page.getByText('We found Seattle').waitFor();
+
+    await fillTextFields(page, { Address: 'Ubud' });
+
+    await page.getByText('We found Ubud').scrollIntoViewIfNeeded();
+    await expect(page.getByRole('img', { name: 'the venue', exact: true })).toBeInViewport();
+  });
+
   test('keeps the currency of a typed price when the venue changes', async () => {
     await expect(page.getByRole('button', { name: 'Currency: Euro' })).toBeVisible();
 
