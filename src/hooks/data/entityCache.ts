@@ -17,6 +17,11 @@ const DISCRIMINATORS: { [Kind in EntityKind]: keyof Entity<Kind> } = {
   message: 'audience',
 };
 
+interface CachedCopy<Kind extends EntityKind> {
+  entity: Entity<Kind>;
+  updatedAt: number;
+}
+
 type Predicate<Match> = (node: object) => node is Match & object;
 
 function createPredicate<Kind extends EntityKind>(kind: Kind, id: string): Predicate<Entity<Kind>> {
@@ -49,24 +54,30 @@ function updateNodes<Match>(
   return Object.fromEntries(Object.keys(node).map((key, index) => [key, updatedChildren[index]]));
 }
 
-/** Returns the most recently fetched copy of an entity, at any depth of any cached query. */
+/** Returns each cached query's copy of an entity, at any depth, the most recently fetched first. */
+export function listCachedCopies<Kind extends EntityKind>(
+  queryClient: QueryClient,
+  kind: Kind,
+  id: string,
+): CachedCopy<Kind>[] {
+  const isMatch = createPredicate(kind, id);
+  return queryClient
+    .getQueryCache()
+    .getAll()
+    .flatMap(({ state }) => {
+      const entity = findNode(state.data, isMatch);
+      return entity ? [{ entity, updatedAt: state.dataUpdatedAt }] : [];
+    })
+    .sort((first, second) => second.updatedAt - first.updatedAt);
+}
+
+/** Returns the most recently fetched copy of an entity. */
 export function findCachedEntity<Kind extends EntityKind>(
   queryClient: QueryClient,
   kind: Kind,
   id: string,
-): { entity: Entity<Kind>; updatedAt: number } | undefined {
-  const isMatch = createPredicate(kind, id);
-  const statesByRecency = queryClient
-    .getQueryCache()
-    .getAll()
-    .map(query => query.state)
-    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt);
-
-  for (const { data, dataUpdatedAt } of statesByRecency) {
-    const entity = findNode(data, isMatch);
-    if (entity) return { entity, updatedAt: dataUpdatedAt };
-  }
-  return undefined;
+): CachedCopy<Kind> | undefined {
+  return listCachedCopies(queryClient, kind, id)[0];
 }
 
 /** Applies `update` to every cached copy of an entity, in lists and in detail queries. */

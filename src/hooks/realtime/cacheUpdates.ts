@@ -1,7 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { EventUpdatedFrame, MessageFrame, YogaEvent } from '@unfurl/contract';
 import { getFeedItemTime } from '../../utils/feedItems';
-import { findCachedEntity, updateCachedEntity } from '../data/entityCache';
+import { findCachedEntity, listCachedCopies, updateCachedEntity } from '../data/entityCache';
 import { queryKeys } from '../data/queryKeys';
 import { addAnnouncedPost, getCachedFeedItems, removeAnnouncedPosts } from '../data/useFeed';
 
@@ -20,8 +20,9 @@ function isSameBooking(
 }
 
 /** A confirmed booking of an event that is not cached was made on another phone. */
-function hasBookingChanged(cached: YogaEvent | undefined, frame: EventUpdatedFrame): boolean {
-  return cached ? !isSameBooking(cached, frame) : frame.myBooking?.status === 'confirmed';
+function hasBookingChanged(copies: YogaEvent[], frame: EventUpdatedFrame): boolean {
+  if (copies.length === 0) return frame.myBooking?.status === 'confirmed';
+  return copies.some(copy => !isSameBooking(copy, frame));
 }
 
 /** An empty Feed has no reading position to keep, so it is refetched instead. */
@@ -44,7 +45,8 @@ export function applyEventUpdate(
   frame: EventUpdatedFrame,
 ): QueryKey[] {
   const { eventId, placesLeft, bookedCount, status, updatedAt } = frame;
-  const cached = findCachedEntity(queryClient, 'event', eventId)?.entity;
+  // One query may have fetched the change already, so the frame is compared with every copy.
+  const copies = listCachedCopies(queryClient, 'event', eventId).map(({ entity }) => entity);
   updateCachedEntity(queryClient, 'event', eventId, event => ({
     ...event,
     placesLeft,
@@ -57,14 +59,20 @@ export function applyEventUpdate(
   const detailKey = [...queryKeys.event, eventId];
   const isOwnEvent = frame.teacherId === userId;
   if (isOwnEvent) staleKeys.push(queryKeys.studio, queryKeys.registrations);
-  if (cached && (cached.updatedAt !== updatedAt || cached.status !== status)) {
+  if (copies.some(copy => copy.updatedAt !== updatedAt || copy.status !== status)) {
     staleKeys.push(detailKey, queryKeys.events);
     if (frame.following) staleKeys.push(queryKeys.feed);
     if (frame.myBooking || isOwnEvent) staleKeys.push(queryKeys.schedule);
   }
-  if (hasBookingChanged(cached, frame)) {
+  if (hasBookingChanged(copies, frame)) {
     // Feed shows an event's messages only while the booking is confirmed.
-    staleKeys.push(detailKey, queryKeys.booking, queryKeys.schedule, queryKeys.feed);
+    staleKeys.push(
+      detailKey,
+      queryKeys.events,
+      queryKeys.booking,
+      queryKeys.schedule,
+      queryKeys.feed,
+    );
   }
 
   if (isNewToFeed(queryClient, frame))

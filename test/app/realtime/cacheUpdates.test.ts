@@ -60,6 +60,16 @@ test('a booking made on another phone refetches Schedule', () => {
   expect(applyFrame({ eventId: 'uncached', myBooking })).toContain(queryKeys.schedule);
 });
 
+test.each([
+  ['a booking', { myBooking: { id: 'booking', status: 'confirmed', refundStatus: null } }],
+  ['an edit', { updatedAt: '2027-03-01T10:00:00.000Z' }],
+])('%s refetches the detail, also when a newer list already shows it', (_name, change) => {
+  const pages = [{ items: [{ id: 'event', ...FIELDS, ...change }] }];
+  queryClient.setQueryData(queryKeys.schedule, { pages }, { updatedAt: Date.now() + 1000 });
+
+  expect(applyFrame(change)).toContainEqual([...queryKeys.event, 'event']);
+});
+
 test('a new message refetches Feed only when Feed is empty', () => {
   const frame = { messageId: 'message', authorId: 'teacher' };
   expect(applyMessageCreation(queryClient, 'student', frame)).not.toContain(queryKeys.feed);
