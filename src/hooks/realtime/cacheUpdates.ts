@@ -1,5 +1,5 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import type { EventUpdatedFrame, MessageFrame, YogaEvent } from '@unfurl/contract';
+import type { Booking, EventUpdatedFrame, MessageFrame, YogaEvent } from '@unfurl/contract';
 import { getFeedItemTime } from '../../utils/feedItems';
 import { findCachedEntity, listCachedCopies, updateCachedEntity } from '../data/entityCache';
 import { queryKeys } from '../data/queryKeys';
@@ -7,10 +7,7 @@ import { addAnnouncedPost, getCachedFeedItems, removeAnnouncedPosts } from '../d
 
 // Each function applies a frame to the cache and returns the keys of the queries to refetch.
 
-function isSameBooking(
-  { myBooking: cached }: YogaEvent,
-  { myBooking: current }: EventUpdatedFrame,
-): boolean {
+function isSameBooking(cached: Booking | null, { myBooking: current }: EventUpdatedFrame): boolean {
   if (!cached || !current) return !cached && !current;
   return (
     cached.id === current.id &&
@@ -22,7 +19,7 @@ function isSameBooking(
 /** A confirmed booking of an event that is not cached was made on another phone. */
 function hasBookingChanged(copies: YogaEvent[], frame: EventUpdatedFrame): boolean {
   if (copies.length === 0) return frame.myBooking?.status === 'confirmed';
-  return copies.some(copy => !isSameBooking(copy, frame));
+  return copies.some(copy => !isSameBooking(copy.myBooking, frame));
 }
 
 /** An empty Feed has no reading position to keep, so it is refetched instead. */
@@ -74,6 +71,9 @@ export function applyEventUpdate(
       queryKeys.feed,
     );
   }
+  const bookingKey = [...queryKeys.booking, frame.myBooking?.id];
+  const polledBooking = queryClient.getQueryData<Booking>(bookingKey);
+  if (polledBooking && !isSameBooking(polledBooking, frame)) staleKeys.push(bookingKey);
 
   if (isNewToFeed(queryClient, frame))
     staleKeys.push(...announcePost(queryClient, frame.seriesId ?? eventId));

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { replaceCachedEntity } from '../../../src/hooks/data/entityCache';
 import { queryKeys } from '../../../src/hooks/data/queryKeys';
 import { applyEventUpdate, applyMessageCreation } from '../../../src/hooks/realtime/cacheUpdates';
 import { createQueryInvalidator } from '../../../src/hooks/realtime/queryInvalidator';
@@ -68,6 +69,18 @@ test.each([
   queryClient.setQueryData(queryKeys.schedule, { pages }, { updatedAt: Date.now() + 1000 });
 
   expect(applyFrame(change)).toContainEqual([...queryKeys.event, 'event']);
+});
+
+test('a refund refetches the open booking, also when its event already shows it', () => {
+  const booking = { id: 'booking', status: 'failed' };
+  const bookingKey = [...queryKeys.booking, booking.id];
+  queryClient.setQueryData(bookingKey, { ...booking, refund: { status: 'pending' } });
+  const myBooking = { ...booking, refund: { status: 'succeeded' } };
+  replaceCachedEntity(queryClient, 'event', { id: 'event', myBooking });
+
+  const staleKeys = applyFrame({ myBooking: { ...booking, refundStatus: 'succeeded' } });
+
+  expect(staleKeys).toEqual([bookingKey]);
 });
 
 test('a new message refetches Feed only when Feed is empty', () => {
